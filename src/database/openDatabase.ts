@@ -1,0 +1,13 @@
+import { importFoodCatalog } from './catalog/importFoodCatalog';
+import { createDatabase, type Database, type SqlConnection } from './database';
+import { applyMigrations } from './migrate';
+import migrations from './migrations/statements.json';
+
+/** Brings the schema and the bundled content up to date. Safe to call again after a failure. */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  await connection.executeScript('PRAGMA foreign_keys = ON');
+  const database = createDatabase(connection);
+  await applyMigrations(database, migrations);
+  await importFoodCatalog(database);
+  return database;
+}
