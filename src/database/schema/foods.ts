@@ -1,27 +1,58 @@
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Category, Food, FoodGroup, UnitGrams, ZoneClass } from '../../domain/food';
 
-export const foods = sqliteTable('foods', {
-  id: text('id').primaryKey(),
-  name: text('name').notNull(),
-  title: text('title').notNull(),
-  qualifier: text('qualifier').notNull(),
-  foodGroup: text('food_group').$type<FoodGroup>().notNull(),
-  category: text('category').$type<Category>().notNull(),
-  zoneClass: text('zone_class').$type<ZoneClass>().notNull(),
-  isPaleo: integer('is_paleo', { mode: 'boolean' }).notNull(),
-  paleoReason: text('paleo_reason'),
-  zoneReason: text('zone_reason'),
-  isCooked: integer('is_cooked', { mode: 'boolean' }).notNull(),
-  proteinPer100g: real('protein_per_100g').notNull(),
-  carbPer100g: real('carb_per_100g').notNull(),
-  fatPer100g: real('fat_per_100g').notNull(),
-  unitGrams: text('unit_grams', { mode: 'json' }).$type<UnitGrams>().notNull(),
-  pieceLabel: text('piece_label'),
-  source: text('source').$type<Food['source']>().notNull(),
-  externalId: text('external_id').unique(),
-  favorite: integer('favorite', { mode: 'boolean' }).notNull().default(false),
+/** Values of `foods.searchTier`. Lower tiers are listed first. */
+export const SEARCH_TIERS = {
+  /** Curated common foods and the user's own foods. */
+  common: 0,
+  generic: 1,
+  /** Branded, restaurant, baby, regional and industrial foods. */
+  specialty: 2,
+} as const;
+export type SearchTier = (typeof SEARCH_TIERS)[keyof typeof SEARCH_TIERS];
+
+export const foods = sqliteTable(
+  'foods',
+  {
+    id: text('id').primaryKey(),
+    // The search columns precede the others because SQLite decodes a record from its first column.
+    /** Every searchable word and its singular, each with a space on both sides. */
+    searchText: text('search_text').notNull(),
+    /** As `searchText`, for the title and aliases only. Starts with the title's first word. */
+    searchTitle: text('search_title').notNull(),
+    /** The phrase keys of the title and of each alias, each with `|` on both sides. */
+    searchKeys: text('search_keys').notNull(),
+    searchTier: integer('search_tier').$type<SearchTier>().notNull(),
+    /** Orders foods that match a query equally well, ascending. 0 for the user's own foods. */
+    searchRank: integer('search_rank').notNull(),
+    name: text('name').notNull(),
+    title: text('title').notNull(),
+    qualifier: text('qualifier').notNull(),
+    foodGroup: text('food_group').$type<FoodGroup>().notNull(),
+    category: text('category').$type<Category>().notNull(),
+    zoneClass: text('zone_class').$type<ZoneClass>().notNull(),
+    isPaleo: integer('is_paleo', { mode: 'boolean' }).notNull(),
+    paleoReason: text('paleo_reason'),
+    zoneReason: text('zone_reason'),
+    isCooked: integer('is_cooked', { mode: 'boolean' }).notNull(),
+    proteinPer100g: real('protein_per_100g').notNull(),
+    carbPer100g: real('carb_per_100g').notNull(),
+    fatPer100g: real('fat_per_100g').notNull(),
+    unitGrams: text('unit_grams', { mode: 'json' }).$type<UnitGrams>().notNull(),
+    pieceLabel: text('piece_label'),
+    source: text('source').$type<Food['source']>().notNull(),
+    externalId: text('external_id').unique(),
+    favorite: integer('favorite', { mode: 'boolean' }).notNull().default(false),
+  },
+  (table) => [index('foods_search_tier_index').on(table.searchTier)],
+);
+
+/** The dictionary for typo correction: the words of all foods. */
+export const searchWords = sqliteTable('search_words', {
+  word: text('word').primaryKey(),
+  /** Lowest `searchRank` of a food that has the word. */
+  searchRank: integer('search_rank').notNull(),
 });
 
 /** The selection that yields a `Food`. */

@@ -1,0 +1,50 @@
+import { eq, getTableColumns, ne, sql } from 'drizzle-orm';
+
+import type { Session } from '../database';
+import { foodColumns, foods, searchWords } from '../schema/foods';
+import { addSearchWords } from './addSearchWords';
+import type { Catalog } from './catalogFormat';
+import { decodeCatalog, type CatalogRow } from './decodeCatalog';
+import { deriveUserSearchColumns } from './searchColumns';
+
+const { favorite: _favorite, externalId: _externalId, ...CATALOG_COLUMNS } = getTableColumns(foods);
+
+async function upsertCatalogRows(session: Session, rows: CatalogRow[]): Promise<void> {
+  const fieldNames = Object.keys(CATALOG_COLUMNS) as (keyof typeof CATALOG_COLUMNS)[];
+  const columnNames = fieldNames.map((fieldName) => CATALOG_COLUMNS[fieldName].name);
+  const valueRows = rows.map((row) => fieldNames.map((fieldName) => row[fieldName]));
+  const values = columnNames.map((_, index) => `value ->> ${index}`);
+  const assignments = columnNames
+    .filter((columnName) => columnName !== foods.id.name)
+    .map((columnName) => `${columnName} = excluded.${columnName}`);
+
+  // `WHERE true` stops SQLite from parsing `ON CONFLICT` as a join constraint.
+  await session.run(sql`
+    INSERT INTO ${foods} (${sql.raw(columnNames.join(', '))})
+    SELECT ${sql.raw(values.join(', '))} FROM json_each(${JSON.stringify(valueRows)}) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${sql.raw(assignments.join(', '))}`);
+}
+
+async function refreshUserSearchColumns(session: Session): Promise<void> {
+  const userFoods = await session
+    .select(foodColumns)
+    .from(foods)
+    .where(ne(foods.source, 'bundled'));
+  for (const food of userFoods) {
+    const searchColumns = deriveUserSearchColumns(food);
+    await session.update(foods).set(searchColumns).where(eq(foods.id, food.id));
+    await addSearchWords(session, [searchColumns]);
+  }
+}
+
+/**
+ * Upserts the foods of `catalog` and derives all search data again. No food is deleted, so
+ * favorites, user foods and rows that reference a food are kept.
+ */
+export async function writeCatalog(session: Session, catalog: Catalog): Promise<void> {
+  const rows = decodeCatalog(catalog);
+  await upsertCatalogRows(session, rows);
+  await session.delete(searchWords);
+  await addSearchWords(session, rows);
+  await refreshUserSearchColumns(session);
+}

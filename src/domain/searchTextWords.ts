@@ -1,0 +1,37 @@
+import pluralize from 'pluralize';
+
+import { normalizeSearchText } from './searchText';
+
+const STOP_WORDS = new Set(['and', 'in', 'of', 'the', 'with']);
+
+/** `pluralize` tries dozens of patterns per word, and the catalog repeats a few thousand words. */
+const singularsByWord = new Map([
+  // `pluralize` gets these wrong.
+  ['brownies', 'brownie'],
+  ['quiches', 'quiche'],
+]);
+
+export function singularizeWord(word: string): string {
+  let singular = singularsByWord.get(word);
+  if (singular === undefined) {
+    singular = word.length > 3 ? pluralize.singular(word) : word;
+    singularsByWord.set(word, singular);
+  }
+  return singular;
+}
+
+/** Returns the distinct normalized words of `text`, in order of first occurrence. */
+export function splitSearchWords(text: string): string[] {
+  return [...new Set(normalizeSearchText(text).split(' '))].filter(Boolean);
+}
+
+/** Returns `words` without stop words, or unchanged if it has only stop words. */
+export function removeStopWords(words: string[]): string[] {
+  const contentWords = words.filter((word) => !STOP_WORDS.has(word));
+  return contentWords.length > 0 ? contentWords : words;
+}
+
+/** Returns a key that is equal for phrases that differ only in word order, plurals or stop words. */
+export function createPhraseKey(words: string[]): string {
+  return removeStopWords(words).map(singularizeWord).sort().join(' ');
+}
