@@ -1,25 +1,34 @@
 import type { Food } from '../../../src/domain/food';
 import type { UsdaFood } from '../usdaFoods';
+import { getCategory } from './category';
+import { isCookedForm } from './cookedState';
+import { getFoodGroup } from './foodGroup';
+import { getPaleoLabel } from './paleo/paleoLabel';
+import { normalizeDescription } from './terms';
+import { getUsdaGroup } from './usdaGroups';
+import { getZoneLabel } from './zoneClass';
 
 export type FoodClassification = Pick<
   Food,
   'category' | 'zoneClass' | 'isPaleo' | 'paleoReason' | 'zoneReason' | 'foodGroup' | 'isCooked'
 >;
 
-const PALEO_GROUP_CODES = ['0200', '0500', '0900', '1000', '1100', '1200', '1300', '1500', '1700'];
+const NO_ZONE_LABEL = { zoneClass: 'none', zoneReason: null } as const;
 
-export function classifyFood(food: UsdaFood): FoodClassification {
-  const maxGrams = Math.max(food.proteinPer100g, food.carbPer100g, food.fatPer100g);
-  const isCarb = food.carbPer100g === maxGrams;
-  const isPaleo = PALEO_GROUP_CODES.includes(food.groupCode);
-  const otherCategory = food.proteinPer100g === maxGrams ? 'protein' : 'fat';
+export function classifyFood(usdaFood: UsdaFood): FoodClassification {
+  const ungroupedFood = {
+    ...usdaFood,
+    text: normalizeDescription(usdaFood.description),
+    usdaGroup: getUsdaGroup(usdaFood),
+  };
+  const food = { ...ungroupedFood, foodGroup: getFoodGroup(ungroupedFood) };
+  const category = getCategory(food);
+
   return {
-    category: isCarb ? 'carb' : otherCategory,
-    zoneClass: isCarb ? 'moderate' : 'none',
-    zoneReason: isCarb ? 'a source of carbohydrate.' : null,
-    isPaleo,
-    paleoReason: isPaleo ? 'a whole food.' : 'outside the Paleo food groups.',
-    foodGroup: 'other',
-    isCooked: /\bcooked\b/.test(food.description),
+    category,
+    foodGroup: food.foodGroup,
+    isCooked: isCookedForm(food),
+    ...getPaleoLabel(food),
+    ...(category === 'carb' ? getZoneLabel(food) : NO_ZONE_LABEL),
   };
 }
