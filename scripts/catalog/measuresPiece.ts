@@ -14,7 +14,7 @@ const COUNTABLE_NOUNS = new Set(
   chop, cone, cookie, corm, crab, cracker, crayfish, crisp, croissant, cruller, crust, cube,
   cucumber, cupcake, cutlet, date, doughnut, drumstick, ear, eclair, egg, egg roll, enchilada,
   fan fillet, fig, fillet, fish, flat fillet, flower, frankfurter, frond, fry, gourd, grape, gumdrop,
-  head, heart, hotcake, kernel, kidney, leaf, leek, leg, link, liver, lobster, matzo, meatball,
+  head, heart, hotcake, kidney, leaf, leek, leg, link, liver, lobster, matzo, meatball,
   medallion, melon, mini bagel, muffin, mushroom, neck, nugget, nut, olive, onion, pad, pancake,
   parsnip, pastry, pat, patty, peanut, pepper, pie, pie crust, piece, pita, pizza, plum, pod,
   pomegranate, potato, pretzel, prune, puff, quail, quesadilla, radish, rib, ring, roll, root,
@@ -30,7 +30,7 @@ const NOUN_SYNONYMS: Record<string, string> = {
   'arrowroot biscuit': 'biscuit',
   bscuit: 'biscuit',
   corndog: 'corn dog',
-  dog: 'hot dog',
+  dog: 'corn dog',
   donette: 'mini doughnut',
   donut: 'doughnut',
   filet: 'fillet',
@@ -39,6 +39,7 @@ const NOUN_SYNONYMS: Record<string, string> = {
   'gizzard cooked': 'gizzard',
   goldfish: 'cracker',
   'hot pocket': 'sandwich',
+  kernel: 'nut',
   'liver cooked': 'liver',
   pattie: 'patty',
   'raw gizzard': 'gizzard',
@@ -61,7 +62,8 @@ const IMPLIED_NOUNS: [RegExp, string | null][] = [
   [/^nuts, coconut/, 'coconut'],
   [/^snacks, fruit leather/, 'roll'],
   [/^turkey/, 'slice'],
-  [/^bread|^coffeecake/, 'loaf'],
+  [/^bread,/, 'loaf'],
+  [/^coffeecake/, 'cake'],
   [
     /mcmuffin|mcgriddles|croissan|english muffin|pockets|sandwich|biscuit.*(with|sausage)/,
     'sandwich',
@@ -78,11 +80,19 @@ const SIZE_QUALIFIER = /^[^,]+, +(large|medium|small|mini|thin|fun size|snack si
 const UNNAMED_ITEM = /^(?:fruit|item|each|individual)$/;
 const MEASURE = /^([\d.]+) ([^,(]+)/;
 
-/** A share of a pound of raw meat, not a thing that is counted. */
-const WEIGHT_YIELD = /^[\d.]+ (?:piece|breast|drumstick|wing)\b.*yield from [\d.]+ lb/;
+/** A share of a pound of raw meat, or a rack ("1 ribs"), is not a thing that is counted. */
+const UNCOUNTED_PORTION = /^[\d.]+ (?:piece|breast|drumstick|wing)\b.*yield from [\d.]+ lb|^1 ribs/;
+
+/** NDB numbers of foods whose measure names another food, or the food after it is prepared. */
+const MISDESCRIBED_FOODS = new Set(['06481', '11428']);
 
 /** Anything heavier, such as a rack of ribs or a layer cake, is portioned instead of counted. */
 const MAX_PIECE_GRAMS = 1000;
+
+/** `pluralize.singular` returns "cooky" and "rutabagas" for these regular plurals. */
+function getSingular(noun: string): string {
+  return /(?:cookie|brownie|rutabaga)s$/.test(noun) ? noun.slice(0, -1) : pluralize.singular(noun);
+}
 
 function getImpliedNoun(food: UsdaFood): string | null {
   const description = food.description.toLowerCase();
@@ -91,17 +101,18 @@ function getImpliedNoun(food: UsdaFood): string | null {
   if (food.groupCode === '2100') return DISH_NOUN.exec(description)?.[1] ?? null;
 
   const [foodName = ''] = description.replace(CLASS_NAME, '').split(/,| \(/);
-  return pluralize.singular(foodName);
+  return getSingular(foodName);
 }
 
 function getLabel(measureName: string, description: string, food: UsdaFood): string | null {
-  const noun = pluralize.singular(measureName);
+  const noun = getSingular(measureName);
   if (SIZE.test(noun) || UNNAMED_ITEM.test(noun) || noun === 'half') {
     const impliedNoun = getImpliedNoun(food);
     if (!impliedNoun || UNNAMED_ITEM.test(noun)) return impliedNoun;
     return noun === 'half' ? `${impliedNoun} half` : `${noun} ${impliedNoun}`;
   }
 
+  if (noun === 'enchilada' && food.description.startsWith('Tortillas')) return 'tortilla';
   const label = COUNTABLE_NOUNS.has(noun) ? noun : NOUN_SYNONYMS[noun];
   if (!label) return null;
   const size = SIZE_QUALIFIER.exec(description)?.[1];
@@ -111,7 +122,7 @@ function getLabel(measureName: string, description: string, food: UsdaFood): str
 function parseMeasure(measure: UsdaMeasure, food: UsdaFood): Piece[] {
   const description = measure.description.toLowerCase();
   const [, countText, measureName] = MEASURE.exec(description) ?? [];
-  if (!measureName || WEIGHT_YIELD.test(description)) return [];
+  if (!measureName || UNCOUNTED_PORTION.test(description)) return [];
 
   const label = getLabel(measureName.trim(), description, food);
   if (!label) return [];
@@ -123,10 +134,14 @@ function parseMeasure(measure: UsdaMeasure, food: UsdaFood): Piece[] {
   return grams <= MAX_PIECE_GRAMS ? [{ label, grams }] : [];
 }
 
-/** Prefers a slice to the whole pizza, pie or cake, then a medium size, then USDA's order. */
+/** Lower is better: a medium size, then USDA's order, then a whole dish or a miniature. */
+function getRank({ label }: Piece): number {
+  if (label.startsWith('medium ')) return 0;
+  return /^mini |^(?:pizza|pie|cake|crust)$/.test(label) ? 2 : 1;
+}
+
 export function parsePiece(food: UsdaFood): Piece | null {
+  if (MISDESCRIBED_FOODS.has(food.ndbNumber)) return null;
   const pieces = food.measures.flatMap((measure) => parseMeasure(measure, food));
-  const hasWholeDish = pieces.some(({ label }) => /^(?:pizza|pie|cake|crust)$/.test(label));
-  const preferredLabel = hasWholeDish ? /^(?:slice|piece)$/ : /^medium /;
-  return pieces.find(({ label }) => preferredLabel.test(label)) ?? pieces[0] ?? null;
+  return pieces.sort((first, second) => getRank(first) - getRank(second))[0] ?? null;
 }

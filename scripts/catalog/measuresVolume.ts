@@ -52,14 +52,16 @@ function parseVolume(measure: UsdaMeasure, pattern: RegExp): Volume[] {
   return [{ unit: usdaUnit.unit, gramsPerUnit }];
 }
 
-/** "1 cup, whipped" describes liquid cream only after whipping. */
-function isWhippedFormOfLiquid(measure: UsdaMeasure, food: UsdaFood): boolean {
-  return /, +whipped$/.test(measure.description) && /\bwhipping\b/.test(food.description);
+/** True for liquid cream measured after whipping, and for a powder measured after mixing. */
+function measuresPreparedForm(measure: UsdaMeasure, food: UsdaFood): boolean {
+  if (/\bwhipping\b/.test(food.description)) return /, +whipped$/.test(measure.description);
+  const isPowder = /\bpowder\b/.test(food.description) && !/\bprepared\b/.test(food.description);
+  return isPowder && /\b(?:fl oz|ml)\b/.test(measure.description);
 }
 
 /** Where several measures give the same unit, USDA's first one is used. */
 export function parseVolumes(food: UsdaFood): UnitGrams {
-  const measures = food.measures.filter((measure) => !isWhippedFormOfLiquid(measure, food));
+  const measures = food.measures.filter((measure) => !measuresPreparedForm(measure, food));
   const volumes = [LEADING_VOLUME, CONTAINED_VOLUME].flatMap((pattern) =>
     measures.flatMap((measure) => parseVolume(measure, pattern)),
   );

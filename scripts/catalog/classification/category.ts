@@ -60,6 +60,7 @@ const CATEGORY_RULES: Rule<Category>[] = [
     when: (food) => hasComparableBlocks(food, MAX_DISH_BLOCK_RATIO),
     result: 'mixed',
   },
+  { startsWith: 'babyfood meat', excludes: 'vegetables', result: 'protein' },
   {
     foodGroups: ['baby'],
     contains: 'dinner, macaroni, ravioli, beef, ham, turkey',
@@ -67,6 +68,7 @@ const CATEGORY_RULES: Rule<Category>[] = [
     result: 'mixed',
   },
   { contains: 'bacon bits', result: 'fat' },
+  { usdaGroups: ['spices'], contains: 'fresh', result: 'carb' },
   {
     foodGroups: ['meat', 'poultry', 'sausage', 'seafood', 'egg', 'cheese'],
     excludes: 'cheese cream, cream cheese, neufchatel',

@@ -1,4 +1,5 @@
 import { applyRules, type NormalizedFood, type Rule } from './rules';
+import { containsTerm } from './terms';
 
 const COOKING_METHODS = `cooked, boiled, roasted, baked, broiled, braised, grilled, fried, steamed,
   stewed, simmered, microwaved, sauteed, poached, oven heated, heated in oven`;
@@ -10,7 +11,10 @@ const COOKED_RULES: Rule<boolean>[] = [
     result: false,
   },
   // Sold ready to eat.
-  { startsWith: 'beans baked, tofu, soybeans mature seeds roasted', result: false },
+  {
+    startsWith: 'beans baked, tofu, soybeans mature seeds roasted, soy flour, guava sauce',
+    result: false,
+  },
   { contains: 'dry roasted, roasted dry', result: false },
   {
     foodGroups: ['meat', 'poultry', 'seafood', 'egg', 'vegetable', 'fruit', 'legume', 'grain'],
@@ -22,14 +26,14 @@ const COOKED_RULES: Rule<boolean>[] = [
   {
     foodGroups: ['sausage'],
     contains: 'cooked, microwaved',
-    excludes: `salami, smoked, frankfurter, yachtwurst`,
+    excludes: 'salami, smoked, frankfurter, yachtwurst',
     result: true,
   },
   { foodGroups: ['nut'], contains: 'boiled', result: true },
   {
-    usdaGroups: ['entrees', 'vegetables'],
+    foodGroups: ['dish'],
     contains: 'mix',
-    when: (food) => food.text.includes(' prepared'),
+    when: (food) => containsTerm(food.text, 'prepared'),
     result: true,
   },
 ];

@@ -5,7 +5,7 @@ import {
   ALCOHOL,
   CORN,
   EDIBLE_PODS,
-  LEGUMES,
+  MEAT_SUBSTITUTES,
   SWEETENERS,
   WHITE_POTATO,
 } from './sharedTerms';
@@ -25,6 +25,7 @@ const labelUnfavorable = (zoneReason: string): ZoneLabel => ({
 const SWEETENED = labelUnfavorable('sweetened, and the Zone keeps sweetened foods small.');
 const DENSE_STARCH = labelUnfavorable('dense in starch, so a block is a small portion.');
 const NON_STARCHY = labelFavorable('low in starch and sugar.');
+const DENSE_LEGUME = labelModerate('legumes have good fiber but are dense in carbs.');
 const GRAIN = labelUnfavorable('grain-based, so a block is a small portion.');
 const PREPARED = labelUnfavorable('a prepared food whose carbs tend to be starch or sugar.');
 
@@ -45,12 +46,17 @@ const PRODUCE: Pick<Rule<ZoneLabel>, 'foodGroups'> = { foodGroups: ['vegetable',
 
 const ZONE_RULES: Rule<ZoneLabel>[] = [
   { contains: ALCOHOL, result: labelUnfavorable('the Zone treats alcohol as a carb to limit.') },
+  {
+    foodGroups: ['sweet'],
+    excludes: 'cocoa dry powder',
+    result: labelUnfavorable('sweets and sweeteners are fast-digesting carbs.'),
+  },
   { contains: `${ADDED_SUGAR}, ${SWEETENERS}, beans baked, baked beans`, result: SWEETENED },
   {
     foodGroups: ['beverage', 'baby'],
     contains: 'juice, smoothie',
     excludes: 'drink, treats',
-    result: labelUnfavorable('juice has the sugar of the whole food with little of its fiber.'),
+    result: labelUnfavorable('juice has little fiber to slow its sugar down.'),
   },
   {
     foodGroups: ['grain'],
@@ -85,7 +91,12 @@ const ZONE_RULES: Rule<ZoneLabel>[] = [
       arrowhead, eppaw, tuber, mashu, prairie turnip`,
     result: DENSE_STARCH,
   },
-  { foodGroups: ['vegetable'], contains: 'breaded', result: PREPARED },
+  { ...PRODUCE, contains: 'breaded, guava sauce', result: PREPARED },
+  {
+    foodGroups: ['fruit'],
+    startsWith: 'date, tamarind',
+    result: labelUnfavorable('far denser in sugar than most fresh fruit.'),
+  },
   {
     ...PRODUCE,
     contains: 'banana',
@@ -94,7 +105,7 @@ const ZONE_RULES: Rule<ZoneLabel>[] = [
   },
   {
     foodGroups: ['fruit', 'baby'],
-    contains: 'dried, dehydrated, date, raisin, prune, tamarind',
+    contains: 'dried, dehydrated, raisin, prune',
     result: labelUnfavorable('drying concentrates the sugar of fruit.'),
   },
   {
@@ -105,14 +116,14 @@ const ZONE_RULES: Rule<ZoneLabel>[] = [
   {
     ...PRODUCE,
     contains: `${EDIBLE_PODS}, spaghetti, artichokes globe, leek, mung beans, beans mung, fava,
-      broadbean, dill, seaweed, garlic, parsley`,
+      broadbean, dill, seaweed, garlic, parsley, mushroom`,
     result: labelFavorable('a vegetable with few fast-digesting carbs in a normal portion.'),
   },
   {
     ...PRODUCE,
     contains: `carrot, beet, squash winter, vegetables squash, pumpkin, turnip, parsnip, rutabaga,
-      pea, cowpea, lima, pinto, mix vegetables, garden vegetable`,
-    result: labelModerate('has more starch or sugar than leafy vegetables.'),
+      pea, cowpea, lima, pinto, shellie, immature seeds, mix vegetables, garden vegetable`,
+    result: labelModerate('higher in starch or sugar than leafy vegetables.'),
   },
   {
     foodGroups: ['vegetable'],
@@ -124,7 +135,7 @@ const ZONE_RULES: Rule<ZoneLabel>[] = [
     foodGroups: ['fruit', 'baby'],
     contains: FAVORABLE_FRUITS,
     excludes: MISLEADING_FRUITS,
-    result: labelFavorable('fruit with no added sugar that digests slowly enough for every day.'),
+    result: labelFavorable('an everyday fruit in the Zone, with no added sugar.'),
   },
   {
     foodGroups: ['fruit'],
@@ -144,13 +155,8 @@ const ZONE_RULES: Rule<ZoneLabel>[] = [
     startsWith: 'beans black, beans kidney, chickpeas, lentils, broadbeans, hummus',
     result: labelFavorable('rich in fiber, so it digests slowly.'),
   },
-  { foodGroups: ['legume'], result: labelModerate('a legume: good fiber, but dense in carbs.') },
-  {
-    contains: `refried beans, ${LEGUMES}`,
-    usdaGroups: ['restaurantFoods'],
-    excludes: 'rice, arroz, pupusas',
-    result: labelModerate('a legume: good fiber, but dense in carbs.'),
-  },
+  { foodGroups: ['legume'], excludes: MEAT_SUBSTITUTES, result: DENSE_LEGUME },
+  { contains: 'refried beans', result: DENSE_LEGUME },
   {
     foodGroups: ['nut'],
     contains: 'chestnut, acorn, ginkgo, lotus, breadfruit, breadnut',
@@ -170,10 +176,11 @@ const ZONE_RULES: Rule<ZoneLabel>[] = [
     result: labelModerate('a seasoning, so a normal portion adds few carbs.'),
   },
   {
-    contains: 'tabasco, pepper or hot, peppers hot, sauce fish, soy sauce made, leavening agents',
+    contains: 'pepper or hot, peppers hot, soy sauce made, leavening agents',
     result: labelModerate('used in small amounts, so a normal portion adds few carbs.'),
   },
   {
+    foodGroups: ['beverage', 'sweet'],
     contains: `coconut water, almond milk unsweetened, espresso, coffee instant regular,
       coffee instant decaffeinated, chicory, tea instant unsweetened, decaffeinated unsweetened,
       lemon unsweetened, cocoa dry powder`,
@@ -181,8 +188,8 @@ const ZONE_RULES: Rule<ZoneLabel>[] = [
   },
 
   {
-    foodGroups: ['sweet'],
-    result: labelUnfavorable('sweets and their ingredients are concentrated carbs.'),
+    foodGroups: ['dairy', 'cheese'],
+    result: labelUnfavorable('its carbs are mostly milk sugar or added sugar.'),
   },
   {
     foodGroups: ['beverage'],

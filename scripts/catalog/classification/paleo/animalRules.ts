@@ -8,23 +8,24 @@ import {
   DAIRY,
   labelNotPaleo,
   labelPaleo,
-  SOY,
   SUGAR,
+  UNNAMED_OIL,
   UNKNOWN_INGREDIENTS,
   UNNAMED_FAT,
-  UNNAMED_OIL,
   type PaleoRule,
 } from './labels';
+
+/** A cut with this much fat per 100 g is described as fat, not as meat. */
+const MIN_ANIMAL_FAT_GRAMS = 50;
 
 const MEAT: FoodGroup[] = ['meat', 'poultry'];
 const MEAT_AND_SEAFOOD: FoodGroup[] = [...MEAT, 'seafood'];
 
 const MEAT_AND_SEAFOOD_RULES: PaleoRule[] = [
   { foodGroups: ['sausage'], result: CURED_MEAT },
-  { foodGroups: MEAT_AND_SEAFOOD, contains: 'breaded, batter, battered, flour', result: COATED },
   {
     foodGroups: MEAT_AND_SEAFOOD,
-    contains: 'nuggets, fish sticks, chicken patty, chicken breast tenders',
+    contains: 'breaded, batter, battered, flour, nuggets, fish sticks, chicken patty',
     result: COATED,
   },
   {
@@ -50,12 +51,13 @@ const MEAT_AND_SEAFOOD_RULES: PaleoRule[] = [
       gefiltefish, pickled`,
     result: UNKNOWN_INGREDIENTS,
   },
-  { foodGroups: ['seafood'], contains: 'in oil', excludes: 'alaska native', result: UNNAMED_OIL },
+
+  { foodGroups: MEAT_AND_SEAFOOD, contains: 'in oil', result: UNNAMED_OIL },
   {
     foodGroups: MEAT_AND_SEAFOOD,
     contains: 'fried',
     excludes: 'pan fried, fast fried',
-    result: labelNotPaleo('usually floured and fried in a seed oil.'),
+    result: UNNAMED_FAT,
   },
   {
     foodGroups: ['seafood'],
@@ -66,7 +68,8 @@ const MEAT_AND_SEAFOOD_RULES: PaleoRule[] = [
   { foodGroups: ['seafood'], result: labelPaleo('plain fish or seafood.') },
   {
     foodGroups: MEAT,
-    when: (food) => food.fatPer100g > 50,
+    excludes: 'belly, jowl',
+    when: (food) => food.fatPer100g >= MIN_ANIMAL_FAT_GRAMS,
     result: ANIMAL_FAT,
   },
   { foodGroups: ['poultry'], result: labelPaleo('plain poultry.') },
@@ -91,7 +94,7 @@ const DAIRY_RULES: PaleoRule[] = [
     result: labelPaleo('ghee is butter with its milk solids removed; Paleo plans differ on it.'),
   },
   { startsWith: 'butter', excludes: 'replacement', result: BUTTER },
-  { usdaGroups: ['dairyAndEggs'], contains: 'soy', excludes: 'non soy', result: SOY },
+
   {
     usdaGroups: ['dairyAndEggs'],
     contains: `imitation, substitute, dessert topping, whipped topping, sour dressing, supplement`,

@@ -28,7 +28,7 @@ export const COATED = labelNotPaleo('coated in flour, batter or breadcrumbs.');
 export const UNNAMED_FAT = labelNotPaleo(
   'the cooking fat is not named, and it is often a seed oil.',
 );
-export const UNNAMED_OIL = labelNotPaleo('packed in an unnamed oil, which is often a seed oil.');
+export const UNNAMED_OIL = labelNotPaleo('packed in an unnamed oil, which may be a seed oil.');
 export const UNKNOWN_INGREDIENTS = labelNotPaleo(
   'a prepared food that may contain sugar, grains, dairy or seed oil.',
 );

@@ -2,8 +2,8 @@ import { ALCOHOL, SWEETENERS } from '../sharedTerms';
 import {
   ANIMAL_FAT,
   CONTAINS_DAIRY,
+  CONTAINS_GRAIN,
   CURED_MEAT,
-  GRAIN,
   JUICE,
   labelNotPaleo,
   labelPaleo,
@@ -113,11 +113,15 @@ const BEVERAGE_RULES: PaleoRule[] = [
     excludes: 'chocolate',
     result: labelPaleo('a dairy-free drink with no added sugar.'),
   },
-  { foodGroups: ['beverage'], contains: 'cereal grain, malt, malted, rice milk', result: GRAIN },
+  {
+    foodGroups: ['beverage'],
+    contains: 'cereal grain, malt, malted, rice milk',
+    result: CONTAINS_GRAIN,
+  },
   {
     foodGroups: ['beverage'],
     contains: 'milk, whey, dairy, shake fast food',
-    excludes: 'almond milk, mix for milk powder with added nutrients',
+    excludes: 'almond milk, for milk',
     result: CONTAINS_DAIRY,
   },
   { foodGroups: ['beverage'], contains: 'soy', result: SOY },
@@ -125,7 +129,7 @@ const BEVERAGE_RULES: PaleoRule[] = [
   {
     foodGroups: ['beverage'],
     contains: 'tea',
-    excludes: 'lemon with added ascorbic acid',
+    excludes: 'lemon',
     when: (food) =>
       food.carbPer100g < MIN_SWEETENED_DRINK_CARB_GRAMS || food.text.includes('unsweetened'),
     result: labelPaleo('unsweetened tea.'),
@@ -155,7 +159,8 @@ const SWEET_AND_SNACK_RULES: PaleoRule[] = [
     result: labelPaleo('a natural sweetener to use sparingly; Paleo plans differ on it.'),
   },
   {
-    startsWith: 'chocolate dark, candies chocolate dark',
+    usdaGroups: ['sweets'],
+    contains: 'chocolate dark, dove dark, special dark',
     result: labelNotPaleo('has added sugar, though Paleo plans differ on dark chocolate.'),
   },
   {

@@ -39,7 +39,7 @@ const ADDED_INGREDIENT_RULES: PaleoRule[] = [
   { usdaGroups: WHOLE_PLANT_GROUPS, contains: ADDED_SUGAR, result: SUGAR },
   { usdaGroups: WHOLE_PLANT_GROUPS, contains: 'breaded', result: COATED },
   { usdaGroups: WHOLE_PLANT_GROUPS, contains: 'cheese, souffle', result: CONTAINS_DAIRY },
-  { usdaGroups: WHOLE_PLANT_GROUPS, contains: 'in oil', result: UNNAMED_OIL },
+  { foodGroups: PRODUCE, contains: 'in oil', result: UNNAMED_OIL },
 ];
 
 const PRODUCE_RULES: PaleoRule[] = [
@@ -139,7 +139,7 @@ const LEGUME_AND_GRAIN_RULES: PaleoRule[] = [
     result: SOY,
   },
   { usdaGroups: ['legumes'], contains: 'peanut', result: PEANUT },
-  { usdaGroups: ['legumes'], result: labelNotPaleo('a legume food, which Paleo leaves out.') },
+  { usdaGroups: ['legumes'], result: labelNotPaleo('made from legumes, which Paleo leaves out.') },
   {
     startsWith: 'arrowroot flour, tapioca pearl',
     result: labelPaleo('a starch from a root, not a grain.'),

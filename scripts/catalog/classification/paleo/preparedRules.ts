@@ -4,7 +4,6 @@ import {
   COATED,
   CONTAINS_DAIRY,
   CONTAINS_GRAIN,
-  CURED_MEAT,
   EDIBLE_POD,
   JUICE,
   labelNotPaleo,
@@ -22,20 +21,22 @@ const GRAIN_INGREDIENTS = `${CORN}, wheat, rice, arroz, barley, oat, oatmeal, ce
   popcorn, cornnuts, zwieback, pizza, sandwich, sub, hamburger, cheeseburger, whopper, big mac,
   burrito, taco with, taquito, tortilla, quesadilla, tamale, nachos, pasta, noodle, macaroni,
   spaghetti, spaghettios, lasagna, lasagne, ravioli, tortellini, dumpling, pot pie, egg roll,
-  turnover, hotcakes, french toast`;
+  turnover, hotcakes, french toast, mcgriddles, mcmuffin, pockets`;
 
 /** Finds the clearest reason for a dish, soup, sauce, snack or baby food that is not Paleo. */
 const INGREDIENT_RULES: PaleoRule[] = [
   {
     foodGroups: ['baby'],
     contains: 'formula',
-    result: labelNotPaleo('based on milk or soy; Paleo labels are not advice on feeding babies.'),
+    result: labelNotPaleo(
+      'made with dairy, soy or corn syrup. This is not advice on feeding a baby.',
+    ),
   },
   { foodGroups: ['baked'], result: labelNotPaleo('baked goods rely on grain flour or sugar.') },
   {
     foodGroups: PREPARED,
     contains: GRAIN_INGREDIENTS,
-    excludes: 'prego, p rego, sauce pasta, sauce pizza, spaghetti sauce',
+    excludes: 'prego, p rego, sauce pasta, sauce pizza, spaghetti sauce, cracker barrel',
     result: CONTAINS_GRAIN,
   },
   {
@@ -47,13 +48,8 @@ const INGREDIENT_RULES: PaleoRule[] = [
   {
     foodGroups: PREPARED,
     contains: `cheese, cheddar, mozzarella, parmesan, queso, milk, yogurt, cream, creamed, alfredo`,
+    excludes: 'agutuk',
     result: CONTAINS_DAIRY,
-  },
-  {
-    foodGroups: PREPARED,
-    contains: `${LEGUMES}, peanut, soy`,
-    excludes: 'green bean, no beans',
-    result: labelNotPaleo('made with legumes, which Paleo leaves out.'),
   },
   {
     foodGroups: ['dish', 'snack'],
@@ -61,8 +57,20 @@ const INGREDIENT_RULES: PaleoRule[] = [
     excludes: 'chocolate chips, fat free',
     result: labelNotPaleo('usually cooked in a seed oil.'),
   },
+  {
+    foodGroups: PREPARED,
+    contains: `${LEGUMES}, peanut, soy`,
+    excludes: 'green bean, no beans',
+    result: labelNotPaleo('made with legumes, which Paleo leaves out.'),
+  },
+
   { foodGroups: PREPARED, contains: WHITE_POTATO, excludes: 'sweet potato', result: POTATO },
-  { foodGroups: PREPARED, contains: 'ham, bacon, sausage', result: CURED_MEAT },
+  {
+    foodGroups: PREPARED,
+    contains: 'ham, bacon, sausage',
+    excludes: 'flavor',
+    result: labelNotPaleo('made with cured meat; Paleo plans differ on it.'),
+  },
 ];
 
 const BABY_FOOD_RULES: PaleoRule[] = [
