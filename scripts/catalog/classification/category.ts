@@ -56,7 +56,7 @@ const CATEGORY_RULES: Rule<Category>[] = [
   },
   {
     foodGroups: ['dish', 'soup'],
-    excludes: 'broth, bouillon, stock, potatoes',
+    excludes: 'broth, bouillon, stock, potatoes, refried beans',
     when: (food) => hasComparableBlocks(food, MAX_DISH_BLOCK_RATIO),
     result: 'mixed',
   },

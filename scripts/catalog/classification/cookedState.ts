@@ -2,7 +2,7 @@ import { applyRules, type NormalizedFood, type Rule } from './rules';
 import { containsTerm } from './terms';
 
 const COOKING_METHODS = `cooked, boiled, roasted, baked, broiled, braised, grilled, fried, steamed,
-  stewed, simmered, microwaved, sauteed, poached, oven heated, heated in oven`;
+  stewed, simmered, microwaved, sauteed, poached, rotisserie, oven heated, heated in oven`;
 
 const COOKED_RULES: Rule<boolean>[] = [
   {

@@ -41,8 +41,8 @@ const MEAT_AND_SEAFOOD_RULES: PaleoRule[] = [
     result: CURED_MEAT,
   },
   {
-    foodGroups: MEAT,
-    contains: 'added solution, enhanced, pre basted, always tender',
+    foodGroups: MEAT_AND_SEAFOOD,
+    contains: 'added solution, brined, enhanced, pre basted, always tender',
     result: labelNotPaleo('treated with a brine or marinade that may contain sugar or additives.'),
   },
   {
