@@ -3,8 +3,11 @@ import { classifyFood } from './classifyFood';
 
 const foods = readUsdaFoods();
 
+/** Prefers an exact match, so that "Honey" is not "Honey roll sausage". */
 function findFood(descriptionPrefix: string): UsdaFood {
-  const food = foods.find(({ description }) => description.startsWith(descriptionPrefix));
+  const food =
+    foods.find(({ description }) => description === descriptionPrefix) ??
+    foods.find(({ description }) => description.startsWith(descriptionPrefix));
   if (!food) throw new Error(`No description starts with "${descriptionPrefix}"`);
   return food;
 }
