@@ -1,47 +1,98 @@
-import type { Catalog, CatalogTuple } from '../../src/database/catalog/catalogFormat';
-import { SEARCH_TIERS } from '../../src/database/schema/foods';
+import type {
+  Catalog,
+  CatalogClassification,
+  CatalogTuple,
+} from '../../src/database/catalog/catalogFormat';
+import { SEARCH_TIERS, type SearchTier } from '../../src/database/schema/foods';
+import type { Measures } from '../../src/domain/food';
+import { createAliasLister } from './aliases';
 import { classifyFood } from './classification/classifyFood';
-import { readCommonFoods } from './commonFoods';
+import { readCommonFoods, type CommonFood } from './commonFoods';
 import { parseMeasures } from './measures';
-import { nameFood } from './naming/nameFoods';
-import { readUsdaFoods } from './usdaFoods';
+import type { FoodName } from './naming/foodName';
+import { createFoodNamer } from './naming/nameFoods';
+import { calculateComplexity, getSearchTier } from './searchPriority';
+import { readUsdaFoods, type UsdaFood } from './usdaFoods';
 
-export function buildCatalog(): Catalog {
-  const commonFoods = readCommonFoods();
-  const classificationKeys: string[] = [];
-  const entries = readUsdaFoods().map((food) => {
-    const index = commonFoods.findIndex((common) => common.ndbNumber === food.ndbNumber);
-    const common = commonFoods[index];
-    const { title, qualifier } = common ?? nameFood(food);
-    const key = JSON.stringify(classifyFood(food));
-    if (!classificationKeys.includes(key)) classificationKeys.push(key);
-    const measures = parseMeasures(food);
-    const {
-      cup = 0,
-      tbsp = 0,
-      tsp = 0,
-      piece = 0,
-    } = { ...measures.unitGrams, ...common?.unitGrams };
-    const tuple: CatalogTuple = [
-      food.ndbNumber,
-      food.description,
-      title,
-      qualifier,
-      classificationKeys.indexOf(key),
-      food.proteinPer100g,
-      food.carbPer100g,
-      food.fatPer100g,
-      cup,
-      tbsp,
-      tsp,
-      piece,
-      common?.pieceLabel ?? measures.pieceLabel ?? '',
-      common ? SEARCH_TIERS.common : SEARCH_TIERS.generic,
-    ];
-    return { tuple, order: common ? index : 1000 + food.description.length };
-  });
+interface CatalogEntry extends FoodName, Measures {
+  food: UsdaFood;
+  searchTier: SearchTier;
+}
+
+function createCommonEntry(commonFood: CommonFood, usdaFoods: UsdaFood[]): CatalogEntry {
+  const food = usdaFoods.find(({ ndbNumber }) => ndbNumber === commonFood.ndbNumber);
+  if (!food) throw new Error(`commonFoods.csv has an unknown ndbNumber ${commonFood.ndbNumber}`);
+  const measures = parseMeasures(food);
   return {
-    classifications: classificationKeys.map((key) => JSON.parse(key)),
-    foods: entries.sort((first, second) => first.order - second.order).map((entry) => entry.tuple),
+    food,
+    title: commonFood.title,
+    qualifier: commonFood.qualifier,
+    unitGrams: { ...measures.unitGrams, ...commonFood.unitGrams },
+    pieceLabel: commonFood.pieceLabel ?? measures.pieceLabel,
+    searchTier: SEARCH_TIERS.common,
   };
+}
+
+function createOtherEntries(commonFoods: CommonFood[], usdaFoods: UsdaFood[]): CatalogEntry[] {
+  const commonNumbers = new Set(commonFoods.map((food) => food.ndbNumber));
+  const nameFood = createFoodNamer(commonFoods);
+  return (
+    usdaFoods
+      .filter((food) => !commonNumbers.has(food.ndbNumber))
+      // When two foods shorten to the same name, the one with the shorter description gets it.
+      .sort((first, second) => first.description.length - second.description.length)
+      .map((food) => {
+        const name = nameFood(food);
+        const complexity = calculateComplexity(food, name);
+        return {
+          food,
+          ...name,
+          ...parseMeasures(food),
+          searchTier: getSearchTier(food),
+          complexity,
+        };
+      })
+      .sort(
+        (first, second) =>
+          first.searchTier - second.searchTier || first.complexity - second.complexity,
+      )
+  );
+}
+
+/** Builds the content of foods.json from USDA's files and commonFoods.csv. */
+export function buildCatalog(): Catalog {
+  const usdaFoods = readUsdaFoods();
+  const commonFoods = readCommonFoods();
+  const listAliases = createAliasLister(commonFoods);
+  const classifications: CatalogClassification[] = [];
+  const indexesByClassification = new Map<string, number>();
+
+  function internClassification(classification: CatalogClassification): number {
+    const key = JSON.stringify(classification);
+    const index = indexesByClassification.get(key) ?? classifications.push(classification) - 1;
+    indexesByClassification.set(key, index);
+    return index;
+  }
+
+  const foods = [
+    ...commonFoods.map((commonFood) => createCommonEntry(commonFood, usdaFoods)),
+    ...createOtherEntries(commonFoods, usdaFoods),
+  ].map(({ food, title, qualifier, unitGrams, pieceLabel, searchTier }): CatalogTuple => [
+    food.ndbNumber,
+    food.description,
+    title,
+    qualifier,
+    internClassification(classifyFood(food)),
+    food.proteinPer100g,
+    food.carbPer100g,
+    food.fatPer100g,
+    unitGrams.cup ?? 0,
+    unitGrams.tbsp ?? 0,
+    unitGrams.tsp ?? 0,
+    unitGrams.piece ?? 0,
+    pieceLabel ?? '',
+    searchTier,
+    ...listAliases(food, title),
+  ]);
+  return { classifications, foods };
 }

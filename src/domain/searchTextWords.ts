@@ -4,12 +4,24 @@ import { normalizeSearchText } from './searchText';
 
 const STOP_WORDS = new Set(['and', 'in', 'of', 'the', 'with']);
 
-/** `pluralize` tries dozens of patterns per word, and the catalog repeats a few thousand words. */
-const singularsByWord = new Map([
-  // `pluralize` gets these wrong.
-  ['brownies', 'brownie'],
-  ['quiches', 'quiche'],
-]);
+/** Plurals that `pluralize` gets wrong, and the misspelled singulars that plurals suggest. */
+const IRREGULAR_SINGULARS = {
+  brownies: 'brownie',
+  calories: 'calorie',
+  chilies: 'chili',
+  chillies: 'chilli',
+  cookies: 'cookie',
+  molasses: 'molasses',
+  mousses: 'mousse',
+  quiches: 'quiche',
+  smoothies: 'smoothie',
+  veggies: 'veggie',
+  potatoe: 'potato',
+  tomatoe: 'tomato',
+};
+
+/** A cache: `pluralize` tries dozens of patterns, and the catalog repeats a few thousand words. */
+const singularsByWord = new Map(Object.entries(IRREGULAR_SINGULARS));
 
 export function singularizeWord(word: string): string {
   let singular = singularsByWord.get(word);

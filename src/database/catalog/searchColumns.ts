@@ -9,8 +9,22 @@ export type SearchColumns = Pick<
   'searchText' | 'searchTitle' | 'searchKeys' | 'searchTier' | 'searchRank'
 >;
 
+/** British and alternative spellings that find every food with USDA's word. */
+const SYNONYMS = new Map([
+  ['broiled', ['grilled']],
+  ['canned', ['tinned']],
+  ['chili', ['chilli']],
+  ['doughnut', ['donut']],
+  ['ground', ['mince', 'minced']],
+  ['skim', ['skimmed']],
+  ['soy', ['soya']],
+  ['yogurt', ['yoghurt']],
+]);
+
 function joinWordForms(words: string[]): string {
-  const wordForms = new Set([...words, ...words.map(singularizeWord)]);
+  const singulars = words.map(singularizeWord);
+  const synonyms = singulars.flatMap((word) => SYNONYMS.get(word) ?? []);
+  const wordForms = new Set([...words, ...singulars, ...synonyms]);
   return ` ${[...wordForms].join(' ')} `;
 }
 

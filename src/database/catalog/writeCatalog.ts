@@ -1,8 +1,7 @@
 import { eq, getTableColumns, ne, sql } from 'drizzle-orm';
 
 import type { Session } from '../database';
-import { foodColumns, foods, searchWords } from '../schema/foods';
-import { addSearchWords } from './addSearchWords';
+import { foodColumns, foods, searchDictionary } from '../schema/foods';
 import type { Catalog } from './catalogFormat';
 import { decodeCatalog, type CatalogRow } from './decodeCatalog';
 import { deriveUserSearchColumns } from './searchColumns';
@@ -25,15 +24,19 @@ async function upsertCatalogRows(session: Session, rows: CatalogRow[]): Promise<
     ON CONFLICT (id) DO UPDATE SET ${sql.raw(assignments.join(', '))}`);
 }
 
+async function replaceDictionary(session: Session, rows: CatalogRow[]): Promise<void> {
+  const words = new Set(rows.flatMap((row) => row.searchText.trim().split(' ')));
+  await session.delete(searchDictionary);
+  await session.insert(searchDictionary).values({ words: ` ${[...words].join(' ')} ` });
+}
+
 async function refreshUserSearchColumns(session: Session): Promise<void> {
   const userFoods = await session
     .select(foodColumns)
     .from(foods)
     .where(ne(foods.source, 'bundled'));
   for (const food of userFoods) {
-    const searchColumns = deriveUserSearchColumns(food);
-    await session.update(foods).set(searchColumns).where(eq(foods.id, food.id));
-    await addSearchWords(session, [searchColumns]);
+    await session.update(foods).set(deriveUserSearchColumns(food)).where(eq(foods.id, food.id));
   }
 }
 
@@ -44,7 +47,6 @@ async function refreshUserSearchColumns(session: Session): Promise<void> {
 export async function writeCatalog(session: Session, catalog: Catalog): Promise<void> {
   const rows = decodeCatalog(catalog);
   await upsertCatalogRows(session, rows);
-  await session.delete(searchWords);
-  await addSearchWords(session, rows);
+  await replaceDictionary(session, rows);
   await refreshUserSearchColumns(session);
 }

@@ -48,11 +48,10 @@ export const foods = sqliteTable(
   (table) => [index('foods_search_tier_index').on(table.searchTier)],
 );
 
-/** The dictionary for typo correction: the words of all foods. */
-export const searchWords = sqliteTable('search_words', {
-  word: text('word').primaryKey(),
-  /** Lowest `searchRank` of a food that has the word. */
-  searchRank: integer('search_rank').notNull(),
+/** One row, which typo correction reads as a whole. */
+export const searchDictionary = sqliteTable('search_dictionary', {
+  /** The words of the bundled foods in search rank order, each with a space on both sides. */
+  words: text('words').notNull(),
 });
 
 /** The selection that yields a `Food`. */

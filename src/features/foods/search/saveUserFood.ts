@@ -1,4 +1,3 @@
-import { addSearchWords } from '../../../database/catalog/addSearchWords';
 import { deriveUserSearchColumns } from '../../../database/catalog/searchColumns';
 import type { Session } from '../../../database/database';
 import { foods } from '../../../database/schema/foods';
@@ -8,5 +7,4 @@ import type { Food } from '../../../domain/food';
 export async function saveUserFood(session: Session, food: Food): Promise<void> {
   const row = { ...food, ...deriveUserSearchColumns(food) };
   await session.insert(foods).values(row).onConflictDoUpdate({ target: foods.id, set: row });
-  await addSearchWords(session, [row]);
 }

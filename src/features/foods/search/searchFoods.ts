@@ -4,7 +4,8 @@ import type { Session } from '../../../database/database';
 import { foodColumns, foods, SEARCH_TIERS } from '../../../database/schema/foods';
 import type { Food, FoodFilters } from '../../../domain/food';
 import { removeStopWords, splitSearchWords } from '../../../domain/searchTextWords';
-import { correctWords } from './correctWords';
+import { correctWord } from './correctWord';
+import { readDictionary } from './readDictionary';
 import { buildContains, buildWordSearch, type SearchClauses } from './wordSearch';
 
 export interface FoodSearchRequest {
@@ -80,7 +81,8 @@ export async function searchFoods(
   const result = { foods: await selectPage(session, request, search), correctedQuery: null };
   if (result.foods.length > 0) return result;
 
-  const correctedWords = await correctWords(session, words);
+  const dictionary = await readDictionary(session);
+  const correctedWords = words.flatMap((word) => correctWord(word, dictionary));
   const correctedQuery = correctedWords.join(' ');
   if (correctedQuery === words.join(' ')) return result;
 

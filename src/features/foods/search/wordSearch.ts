@@ -10,6 +10,44 @@ export interface SearchClauses {
   order: SQL[];
 }
 
+/** How a query whose words all start words of a food relates to its title or aliases. */
+type TitleMatch =
+  /** "breast chicken" and Chicken breast. */
+  | 'EqualsTitle'
+  /** "breast" and Chicken breast. */
+  | 'InTitle'
+  /** "chicken br" and Chicken breast. */
+  | 'StartsTitle'
+  /** "baked potato" and Potato. */
+  | 'NamesTitle'
+  /** "baked potato" and Sweet potato. */
+  | 'PartlyInTitle'
+  /** "baked" and Potato. */
+  | 'InDescription';
+
+/** The groups in which matching foods are listed, first to last, named by tier and match. */
+const RANKING_GROUPS = [
+  'commonEqualsTitle',
+  'commonInTitle',
+  'genericEqualsTitle',
+  'commonStartsTitle',
+  'commonNamesTitle',
+  'commonPartlyInTitle',
+  'genericInTitle',
+  'genericStartsTitle',
+  'specialtyEqualsTitle',
+  'genericNamesTitle',
+  'genericPartlyInTitle',
+  'commonInDescription',
+  'genericInDescription',
+  'specialtyInTitle',
+  'specialtyStartsTitle',
+  'specialtyNamesTitle',
+  'specialtyPartlyInTitle',
+  'specialtyInDescription',
+  'insideWord',
+] as const;
+
 /** Unlike LIKE, `instr` gives no character a special meaning. */
 export function buildContains(column: SQLiteColumn, text: string): SQL {
   return sql`instr(${column}, ${text})`;
@@ -29,13 +67,21 @@ function buildWordMatch(column: SQLiteColumn, word: string, prefix: '' | ' '): S
   );
 }
 
-/** Evaluates to the number of the ranking group of a matching food; see docs/food-search.md. */
+/** Evaluates to the group index of the food's tier for one kind of match. */
+function buildGroupIndex(match: TitleMatch): SQL {
+  const branches = (['common', 'generic', 'specialty'] as const).map(
+    (tier) => `WHEN ${SEARCH_TIERS[tier]} THEN ${RANKING_GROUPS.indexOf(`${tier}${match}`)}`,
+  );
+  return sql`CASE ${foods.searchTier} ${sql.raw(branches.join(' '))} END`;
+}
+
+/** Evaluates to the index in `RANKING_GROUPS` of a food that contains every word. */
 function buildRankingGroup(words: string[]): SQL {
-  const allStartWords = joinConditions(
+  const allStartAWord = joinConditions(
     words.map((word) => buildWordMatch(foods.searchText, word, ' ')),
     'AND',
   );
-  const someStartsTitleWord = joinConditions(
+  const someStartsATitleWord = joinConditions(
     words.map((word) => buildWordMatch(foods.searchTitle, word, ' ')),
     'OR',
   );
@@ -43,26 +89,23 @@ function buildRankingGroup(words: string[]): SQL {
     words.map((word) => buildContains(foods.searchTitle, ` ${singularizeWord(word)} `)),
     'AND',
   );
+  const someEqualsTitle = joinConditions(
+    words.map((word) => buildContains(foods.searchKeys, `|${singularizeWord(word)}|`)),
+    'OR',
+  );
   const equalsTitle = buildContains(foods.searchKeys, `|${createPhraseKey(words)}|`);
   const startsTitle = sql`${buildContains(foods.searchTitle, ` ${words.join(' ')}`)} = 1`;
 
+  // The conditions that decide most foods come first.
   return sql`CASE
-    WHEN NOT ${allStartWords} THEN 14
-    WHEN ${foods.searchTier} = ${SEARCH_TIERS.common} THEN CASE
-      WHEN NOT ${someStartsTitleWord} THEN 8
-      WHEN ${equalsTitle} THEN 1
-      WHEN ${allAreTitleWords} THEN 2
-      WHEN ${startsTitle} THEN 4
-      ELSE 5 END
-    WHEN ${foods.searchTier} = ${SEARCH_TIERS.generic} THEN CASE
-      WHEN NOT ${someStartsTitleWord} THEN 9
-      WHEN ${equalsTitle} THEN 3
-      WHEN ${allAreTitleWords} THEN 6
-      ELSE 7 END
-    WHEN NOT ${someStartsTitleWord} THEN 13
-    WHEN ${equalsTitle} THEN 10
-    WHEN ${allAreTitleWords} THEN 11
-    ELSE 12 END`;
+    WHEN NOT ${allStartAWord} THEN ${RANKING_GROUPS.indexOf('insideWord')}
+    WHEN NOT ${someStartsATitleWord} THEN ${buildGroupIndex('InDescription')}
+    WHEN ${allAreTitleWords} THEN
+      CASE WHEN ${equalsTitle} THEN ${buildGroupIndex('EqualsTitle')}
+      ELSE ${buildGroupIndex('InTitle')} END
+    WHEN ${startsTitle} THEN ${buildGroupIndex('StartsTitle')}
+    WHEN ${someEqualsTitle} THEN ${buildGroupIndex('NamesTitle')}
+    ELSE ${buildGroupIndex('PartlyInTitle')} END`;
 }
 
 /** Matches the foods that contain each of `words`, which must not be empty, best match first. */

@@ -32,9 +32,8 @@ CREATE TABLE `foods` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `foods_external_id_unique` ON `foods` (`external_id`);--> statement-breakpoint
 CREATE INDEX `foods_search_tier_index` ON `foods` (`search_tier`);--> statement-breakpoint
-CREATE TABLE `search_words` (
-	`word` text PRIMARY KEY NOT NULL,
-	`search_rank` integer NOT NULL
+CREATE TABLE `search_dictionary` (
+	`words` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `log_entries` (
