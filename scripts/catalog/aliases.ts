@@ -20,7 +20,7 @@ function listUsdaAliases(food: UsdaFood): string[] {
 
 /**
  * Returns a function that lists a food's aliases: those of the common foods with the same title,
- * and USDA's other names for it.
+ * and USDA's other names for it unless it is a common food.
  */
 export function createAliasLister(
   commonFoods: CommonFood[],
@@ -30,11 +30,10 @@ export function createAliasLister(
     const titleKey = createTitleKey(title);
     aliasesByTitleKey.set(titleKey, [...(aliasesByTitleKey.get(titleKey) ?? []), ...aliases]);
   }
+  const commonNumbers = new Set(commonFoods.map((food) => food.ndbNumber));
   return (food, title) => {
-    // USDA calls ground beef "hamburger", which is the title of a different common food.
-    const usdaAliases = listUsdaAliases(food).filter(
-      (alias) => !aliasesByTitleKey.has(createTitleKey(alias)),
-    );
+    // A common food would outrank the proper match: USDA calls the kiwi a "Chinese gooseberry".
+    const usdaAliases = commonNumbers.has(food.ndbNumber) ? [] : listUsdaAliases(food);
     return [...new Set([...(aliasesByTitleKey.get(createTitleKey(title)) ?? []), ...usdaAliases])];
   };
 }

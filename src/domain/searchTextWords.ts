@@ -2,7 +2,7 @@ import pluralize from 'pluralize';
 
 import { normalizeSearchText } from './searchText';
 
-const STOP_WORDS = new Set(['and', 'in', 'of', 'the', 'with']);
+const STOP_WORDS = new Set(['and', 'in', 'of', 'organic', 'the', 'with']);
 
 /** Plurals that `pluralize` gets wrong, and the misspelled singulars that plurals suggest. */
 const IRREGULAR_SINGULARS = {

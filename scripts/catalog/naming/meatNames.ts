@@ -19,7 +19,7 @@ const CUTS: [pattern: RegExp, cut: string | null][] = [
     /country-style ribs|spareribs|breakfast strips|t-bone|porterhouse|tri-tip|mock tender|petite tender|shoulder tender/,
     null,
   ],
-  [/(inside|outside) skirt/, 'skirt'],
+  [/(inside|outside) skirt/, null],
   [
     /tenderloin|top sirloin( cap(?!-)| petite)?|sirloin tip|top loin( petite)?|striploin|center (loin|rib)/,
     null,
@@ -43,7 +43,7 @@ const PRIMAL_CUTS =
   /^(chuck|round|shoulder top blade steak|loin|short loin|rib|plate( steak)?|shoulder clod|dark meat|bottom sirloin( butt)?|knuckle)$/i;
 const PREPARATIONS =
   /\b(raw|cooked|(un)?heated|boiled|roasted|braised|broil(ed)?|grilled|fried|baked|stewed|simmered|browned|microwaved|batter|flour|(not )?breaded)\b/;
-const ORIGINS = /^(Australian|New Zealand|Wagyu|grass-fed)$/;
+const ORIGINS = /^(Australian|New Zealand|Wagyu|marbling .+|grass-fed)$/;
 
 function findCut(segments: string[]): string | undefined {
   const text = segments.join(', ').toLowerCase();
@@ -76,7 +76,7 @@ function orderSegments(segments: string[]): string[] {
       PREPARATIONS,
       ORIGINS,
       /^lean |^meat |% lean/,
-      / trim$|^(choice|select|prime|brined)$/,
+      / trim$|^(choice|select|prime|brined|bone-in)$/,
       /./,
     ].findIndex((pattern) => pattern.test(segment));
   return segments.toSorted((first, second) => getPriority(first) - getPriority(second));

@@ -58,15 +58,15 @@ function nameVariety([head = '', ...rest]: string[]): NameParts | null {
   if (!INVERTED_NOUNS.test(head)) return null;
   const hasSubclass = SUBCLASSES.test(rest[0] ?? '') && !isDetail(rest[1] ?? 'raw');
   const [variety, ...segments] = hasSubclass ? rest.slice(1) : rest;
-  if (!variety || isDetail(variety) || variety.length > MAX_VARIETY_LENGTH) return null;
-  if (hasBrand(variety)) return null;
+  if (!variety || isDetail(variety) || hasBrand(variety)) return null;
+  const [, name = variety, suffix = ''] = /^(.+?)( (?:with|without|\().*)?$/.exec(variety) ?? [];
+  if (name.length > MAX_VARIETY_LENGTH) return null;
 
   const noun = head
     .toLowerCase()
     .replace(/^salad /, '')
     .replace(/(?<=ing|cream|yogurt|syrup|sugar|melon)s$/, '');
   const hasNoun = variety.includes(noun) || COMPLETE_NAMES.test(variety);
-  const [, name = variety, suffix = ''] = /^(.+?)( (?:with|without|\().*)?$/.exec(variety) ?? [];
   return { title: hasNoun ? variety : `${name} ${noun}${suffix}`, segments };
 }
 

@@ -29,7 +29,7 @@ export function decodeCatalog(catalog: Catalog): CatalogRow[] {
       throw new Error(`classificationIndex ${classificationIndex} of ${ndbNumber} is out of range`);
     }
     const unitEntries = Object.entries({ cup, piece, tbsp, tsp }).filter(([, grams]) => grams > 0);
-    return {
+    const food = {
       id: `usda-${ndbNumber}`,
       name,
       title,
@@ -40,15 +40,11 @@ export function decodeCatalog(catalog: Catalog): CatalogRow[] {
       fatPer100g,
       unitGrams: Object.fromEntries(unitEntries),
       pieceLabel: pieceLabel || null,
-      source: 'bundled',
-      ...deriveSearchColumns({
-        name,
-        title,
-        qualifier,
-        aliases,
-        searchTier,
-        searchRank: index + 1,
-      }),
+      source: 'bundled' as const,
+    };
+    return {
+      ...food,
+      ...deriveSearchColumns(food, { aliases, searchTier, searchRank: index + 1 }),
     };
   });
 }

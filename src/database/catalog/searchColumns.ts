@@ -2,24 +2,33 @@ import type { Food } from '../../domain/food';
 import { createPhraseKey, singularizeWord, splitSearchWords } from '../../domain/searchTextWords';
 import { SEARCH_TIERS, type foods } from '../schema/foods';
 
-type FoodNames = Pick<Food, 'name' | 'title' | 'qualifier'>;
+type FoodNames = Pick<Food, 'name' | 'title' | 'qualifier' | 'pieceLabel'>;
 
 export type SearchColumns = Pick<
   typeof foods.$inferSelect,
   'searchText' | 'searchTitle' | 'searchKeys' | 'searchTier' | 'searchRank'
 >;
 
-/** British and alternative spellings that find every food with USDA's word. */
+/** British, alternative and everyday words that find every food with USDA's word. */
 const SYNONYMS = new Map([
+  ['baked', ['roasted']],
+  ['boiled', ['steamed']],
   ['broiled', ['grilled']],
   ['canned', ['tinned']],
   ['chili', ['chilli']],
   ['doughnut', ['donut']],
   ['ground', ['mince', 'minced']],
+  ['lowfat', ['low', 'fat']],
+  ['nonfat', ['fat', 'free']],
+  ['raw', ['fresh']],
+  ['roasted', ['baked']],
   ['skim', ['skimmed']],
   ['soy', ['soya']],
   ['yogurt', ['yoghurt']],
 ]);
+
+/** USDA describes fish cooked in any of these ways as "dry heat". */
+const DRY_HEAT_METHODS = 'baked broiled';
 
 function joinWordForms(words: string[]): string {
   const singulars = words.map(singularizeWord);
@@ -28,24 +37,31 @@ function joinWordForms(words: string[]): string {
   return ` ${[...wordForms].join(' ')} `;
 }
 
+/** The search inputs that are not fields of a `Food`. */
+interface SearchSettings extends Pick<SearchColumns, 'searchTier' | 'searchRank'> {
+  aliases: string[];
+}
+
 export function deriveSearchColumns(
-  food: FoodNames & Pick<SearchColumns, 'searchTier' | 'searchRank'> & { aliases: string[] },
+  food: FoodNames,
+  { aliases, searchTier, searchRank }: SearchSettings,
 ): SearchColumns {
-  const phrases = [food.title, ...food.aliases].map(splitSearchWords);
-  const titleWords = phrases.flat();
-  const otherWords = splitSearchWords(`${food.qualifier} ${food.name}`);
+  const phrases = [food.title, ...aliases].map(splitSearchWords);
+  const methods = food.name.includes('dry heat') ? DRY_HEAT_METHODS : '';
+  const otherWords = splitSearchWords(
+    [food.qualifier, food.name, food.pieceLabel, methods].join(' '),
+  );
   return {
-    searchText: joinWordForms([...titleWords, ...otherWords]),
-    searchTitle: joinWordForms(titleWords),
+    searchText: joinWordForms([...phrases.flat(), ...otherWords]),
+    searchTitle: joinWordForms(splitSearchWords(food.title)),
     searchKeys: `|${phrases.map(createPhraseKey).join('|')}|`,
-    searchTier: food.searchTier,
-    searchRank: food.searchRank,
+    searchTier,
+    searchRank,
   };
 }
 
 export function deriveUserSearchColumns(food: FoodNames): SearchColumns {
-  return deriveSearchColumns({
-    ...food,
+  return deriveSearchColumns(food, {
     aliases: [],
     searchTier: SEARCH_TIERS.common,
     searchRank: 0,

@@ -19,7 +19,7 @@ export const foods = sqliteTable(
     // The search columns precede the others because SQLite decodes a record from its first column.
     /** Every searchable word and its singular, each with a space on both sides. */
     searchText: text('search_text').notNull(),
-    /** As `searchText`, for the title and aliases only. Starts with the title's first word. */
+    /** As `searchText`, for the title only, in its word order. */
     searchTitle: text('search_title').notNull(),
     /** The phrase keys of the title and of each alias, each with `|` on both sides. */
     searchKeys: text('search_keys').notNull(),

@@ -30,7 +30,8 @@ const isCommonTier = eq(foods.searchTier, SEARCH_TIERS.common);
 const BROWSE_ORDER = [
   desc(foods.favorite),
   asc(foods.searchTier),
-  sql`CASE WHEN ${foods.source} != 'bundled' THEN 0 WHEN ${foods.isPaleo} AND ${isCommonTier} THEN 1 ELSE 2 END`,
+  asc(eq(foods.source, 'bundled')),
+  desc(sql`${isCommonTier} AND ${foods.isPaleo}`),
   sql`CASE WHEN ${isCommonTier} THEN ${foods.searchRank} END`,
   sql`${foods.title} COLLATE NOCASE`,
   asc(foods.searchRank),

@@ -10,9 +10,9 @@ export interface SearchClauses {
   order: SQL[];
 }
 
-/** How a query whose words all start words of a food relates to its title or aliases. */
+/** How a query whose words all start words of a food relates to its title. */
 type TitleMatch =
-  /** "breast chicken" and Chicken breast. */
+  /** "breast chicken" and Chicken breast; also a whole alias, "courgette" and Zucchini. */
   | 'EqualsTitle'
   /** "breast" and Chicken breast. */
   | 'InTitle'
@@ -96,13 +96,11 @@ function buildRankingGroup(words: string[]): SQL {
   const equalsTitle = buildContains(foods.searchKeys, `|${createPhraseKey(words)}|`);
   const startsTitle = sql`${buildContains(foods.searchTitle, ` ${words.join(' ')}`)} = 1`;
 
-  // The conditions that decide most foods come first.
   return sql`CASE
     WHEN NOT ${allStartAWord} THEN ${RANKING_GROUPS.indexOf('insideWord')}
+    WHEN ${equalsTitle} THEN ${buildGroupIndex('EqualsTitle')}
     WHEN NOT ${someStartsATitleWord} THEN ${buildGroupIndex('InDescription')}
-    WHEN ${allAreTitleWords} THEN
-      CASE WHEN ${equalsTitle} THEN ${buildGroupIndex('EqualsTitle')}
-      ELSE ${buildGroupIndex('InTitle')} END
+    WHEN ${allAreTitleWords} THEN ${buildGroupIndex('InTitle')}
     WHEN ${startsTitle} THEN ${buildGroupIndex('StartsTitle')}
     WHEN ${someEqualsTitle} THEN ${buildGroupIndex('NamesTitle')}
     ELSE ${buildGroupIndex('PartlyInTitle')} END`;
