@@ -87,3 +87,12 @@ export interface FoodFilters {
 }
 
 export const EMPTY_FOOD_FILTERS: FoodFilters = { isPaleoOnly: false, zoneClass: null, macro: null };
+
+export function hasFilters({ isPaleoOnly, zoneClass, macro }: FoodFilters): boolean {
+  return isPaleoOnly || zoneClass !== null || macro !== null;
+}
+
+/** The qualifier with an initial capital, for use on a line of its own. */
+export function formatQualifier({ qualifier }: FoodSnapshot): string {
+  return qualifier.charAt(0).toUpperCase() + qualifier.slice(1);
+}

@@ -1,0 +1,7 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+/** Uses the browser in `CHROMIUM_PATH`, or else `chromium` on `PATH`. */
+export function getLaunchOptions(): LaunchOptions {
+  return { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') };
+}

@@ -1,0 +1,64 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { Footer } from './Footer';
+import { FocusedFieldContext, useFocusedFieldScroll } from './form/useFocusedFieldScroll';
+import { useBottomInset } from './useBottomInset';
+
+export function ListGap() {
+  return <View style={styles.gap} />;
+}
+
+interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'ListHeaderComponent'> {
+  /** Scrolls with the rows, above them. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** The list scrolls to the top when this value changes. */
+  scrollResetKey?: string;
+}
+
+/** The body of a screen whose rows are virtualized. */
+export function ScreenList<Item>({
+  header,
+  footer,
+  scrollResetKey,
+  ...props
+}: ScreenListProps<Item>) {
+  const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const { contentRef, setFocusedField, scrollProps } = useFocusedFieldScroll((offset) =>
+    listRef.current?.scrollToOffset({ offset, animated: true }),
+  );
+  useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.gutter,
+          paddingBottom: spacing.lg + (footer ? 0 : bottomInset),
+        }}
+        ListHeaderComponent={
+          header ? (
+            <View ref={contentRef} collapsable={false} style={styles.header}>
+              <FocusedFieldContext value={setFocusedField}>{header}</FocusedFieldContext>
+            </View>
+          ) : null
+        }
+        {...scrollProps}
+        {...props}
+      />
+      {footer ? <Footer>{footer}</Footer> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: spacing.sm },
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

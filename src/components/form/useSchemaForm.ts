@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch, type DefaultValues, type FieldValues } from 'react-hook-form';
+import type * as z from 'zod/mini';
+
+import { useSubmit } from '../actions';
+
+interface SchemaFormOptions<Values, Output> {
+  schema: z.ZodMiniType<Output, Values>;
+  defaultValues: DefaultValues<Values>;
+  onSubmit: (output: Output, resetForm: () => void) => Promise<unknown>;
+}
+
+/** A form whose `submit` validates with `schema`, ignores double taps and reports failures. */
+export function useSchemaForm<Values extends FieldValues, Output>(
+  options: SchemaFormOptions<Values, Output>,
+) {
+  const { schema, defaultValues, onSubmit } = options;
+  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const values = useWatch({ control: form.control, compute: (current: Values) => current });
+  const submit = useSubmit(() => form.handleSubmit((output) => onSubmit(output, form.reset))());
+  const { isDirty, errors, isSubmitted } = form.formState;
+  return {
+    control: form.control,
+    getValues: form.getValues,
+    isDirty,
+    errors,
+    values,
+    submit,
+    /** Sets a field from a control other than `TextField`. */
+    setField: ((name, value) =>
+      form.setValue(name, value, {
+        shouldDirty: true,
+        shouldValidate: isSubmitted,
+      })) satisfies typeof form.setValue,
+  };
+}

@@ -1,0 +1,15 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+
+export interface Network {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  addListener(listener: (isOnline: boolean) => void): () => void;
+}
+
+export const expoNetwork: Network = {
+  addListener(listener) {
+    const reportState = (state: NetworkState) => listener(state.isConnected !== false);
+    void getNetworkStateAsync().then(reportState);
+    const subscription = addNetworkStateListener(reportState);
+    return () => subscription.remove();
+  },
+};
