@@ -35,5 +35,5 @@ export default defineConfig({
     defineScreenProject('narrow-light', 'light', NARROW_VIEWPORT),
     defineScreenProject('narrow-dark', 'dark', NARROW_VIEWPORT),
   ],
-  webServer: { command: `expo serve dev --port ${PORT}`, port: PORT },
+  webServer: { command: `expo serve --port ${PORT}`, cwd: 'dev', port: PORT },
 });

@@ -1,3 +1,5 @@
+import { enableScreens } from 'react-native-screens';
+
 import { showToast } from '../../src/components/Toast';
 import { openDatabase } from '../../src/database/openDatabase';
 import type { Orientation } from '../../src/services/orientation';
@@ -17,7 +19,7 @@ const browserOrientation: Orientation = {
     const styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(`
       body { background: #64748b }
-      #root { max-width: ${PORTRAIT_MAX_WIDTH}; margin: 0 auto; overflow: hidden }
+      #root { max-width: ${PORTRAIT_MAX_WIDTH}; margin: 0 auto; overflow: clip }
       ${mode === 'portrait' ? '' : landscapeRule}
     `);
     document.adoptedStyleSheets = [styleSheet];
@@ -34,6 +36,8 @@ async function openScenarioConnection(scenarioName: string) {
 
 /** Replaces the services that a browser lacks. The README lists the URL parameters. */
 export function createBrowserServices(phoneServices: Services): Services {
+  // Hides inactive tabs from the keyboard and screen readers, as on a phone.
+  enableScreens();
   const parameters = new URLSearchParams(window.location.search);
   const scenarioName = parameters.get('scenario');
   const failingSql = parameters.get('fail');

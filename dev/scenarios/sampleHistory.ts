@@ -43,7 +43,7 @@ export async function seedWeights(
     id: `weight-${daysAgo}`,
     date: shiftDate(today, -daysAgo),
     weightKg: roundTo(
-      80 + 2.5 * Math.log1p(daysAgo / 18) + 0.25 * Math.sin(daysAgo * 1.7) + Math.sin(daysAgo / 90),
+      80 + 1.4 * Math.log1p(daysAgo / 9) + 0.25 * Math.sin(daysAgo * 1.7) + Math.sin(daysAgo / 90),
       1,
     ),
   }));

@@ -28,8 +28,7 @@ const OVER_MEALS: SampleMeal[] = [
 ];
 
 const CROWDED_MEALS: SampleMeal[] = Array.from({ length: 16 }, (_, index) => ({
-  name:
-    index === 0 ? 'Second breakfast after the long trail run'.slice(0, 40) : `Meal ${index + 1}`,
+  name: index === 0 ? 'Second breakfast after my long trail run' : `Meal ${index + 1}`,
   hour: 6 + index,
   blocks: index < 12 ? 1 : 0.5,
   notes: index === 0 ? 'Pack it the night before. '.repeat(77).slice(0, 2000) : '',

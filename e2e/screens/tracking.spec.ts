@@ -44,7 +44,7 @@ test('weight and shopping states', async ({ app, capture, page }) => {
   await capture('shopping-form', 'Edit item');
   await app.press('Cancel', 'Back', /^Weight/);
   await capture('weight', /in 30 days/);
-  await page.getByTestId('weight-chart').tap();
+  await page.getByTestId('weight-chart').click();
   await capture('weight-touched', /in 30 days/);
   await app.press(/^Thu 7 Jan/);
   await capture('weight-form', 'Edit weight');

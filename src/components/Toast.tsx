@@ -22,6 +22,10 @@ export function showToast(message: string, action?: Action): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  ToastMessage.hide();
+}
+
 function Toast({ message, action }: ToastProps) {
   const styles = useStyles();
   return (
@@ -34,7 +38,7 @@ function Toast({ message, action }: ToastProps) {
           label={action.label}
           color="toastAction"
           onPress={() => {
-            ToastMessage.hide();
+            hideToast();
             action.onPress();
           }}
         />

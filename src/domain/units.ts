@@ -17,15 +17,19 @@ export const MIN_AMOUNT = 0.01;
 export const MAX_PORTION_GRAMS = 10_000;
 const GRAMS_PER_OUNCE = 28.35;
 
+/** Pieces this heavy, such as eggs, are counted even when the amount would fill a cup. */
+const MIN_LARGE_PIECE_GRAMS = 40;
+
+/** A calculated amount is rounded to a fraction only below the fraction's `maxAmount`. */
 const FRACTIONS = [
-  { value: 0, symbol: '' },
-  { value: 1 / 8, symbol: '⅛' },
-  { value: 1 / 4, symbol: '¼' },
-  { value: 1 / 3, symbol: '⅓' },
-  { value: 1 / 2, symbol: '½' },
-  { value: 2 / 3, symbol: '⅔' },
-  { value: 3 / 4, symbol: '¾' },
-  { value: 1, symbol: '' },
+  { value: 0, symbol: '', maxAmount: Infinity },
+  { value: 1 / 8, symbol: '⅛', maxAmount: 1 },
+  { value: 1 / 4, symbol: '¼', maxAmount: 4 },
+  { value: 1 / 3, symbol: '⅓', maxAmount: 4 },
+  { value: 1 / 2, symbol: '½', maxAmount: 10 },
+  { value: 2 / 3, symbol: '⅔', maxAmount: 4 },
+  { value: 3 / 4, symbol: '¾', maxAmount: 4 },
+  { value: 1, symbol: '', maxAmount: Infinity },
 ];
 
 export function listFoodUnits(food: Measures): FoodUnit[] {
@@ -56,9 +60,11 @@ export function convertQuantity(food: Measures, quantity: Quantity, unit: FoodUn
 
 /** `grams` in the household unit that is easiest to measure; null when none is practical. */
 function findHouseholdQuantity(food: Measures, grams: number): Quantity | null {
+  const hasLargePiece = (food.unitGrams.piece ?? 0) >= MIN_LARGE_PIECE_GRAMS;
   const candidates = [
-    { unit: 'piece', min: 0.45, max: 40 },
+    { unit: 'piece', min: 0.45, max: hasLargePiece ? 40 : 0 },
     { unit: 'cup', min: 0.22, max: 16 },
+    { unit: 'piece', min: 0.45, max: 40 },
     { unit: 'tbsp', min: 0.95, max: 8 },
     { unit: 'tsp', min: 0.22, max: 12 },
     { unit: 'piece', min: 0.22, max: 1 },
@@ -81,15 +87,22 @@ export function getDefaultQuantity(food: Nutrition, blocks: number): Quantity {
   return { amount: convertBlocksToGrams(food, blocks) || 100, unit: 'g' };
 }
 
+/** True for an amount with at most two decimals, which a calculation rarely yields. */
+function isTypedAmount(amount: number): boolean {
+  return roundTo(amount, 2) === amount;
+}
+
+/** Rounds a calculated amount to a common fraction, and keeps a typed amount exact. */
 function formatWithFraction(amount: number): { text: string; value: number } {
   const whole = Math.floor(amount);
   const getDistance = (value: number) => Math.abs(whole + value - amount);
-  const fraction = FRACTIONS.reduce((nearest, candidate) =>
-    getDistance(candidate.value) < getDistance(nearest.value) ? candidate : nearest,
+  const fraction = FRACTIONS.filter(({ maxAmount }) => amount < maxAmount).reduce(
+    (nearest, candidate) =>
+      getDistance(candidate.value) < getDistance(nearest.value) ? candidate : nearest,
   );
-  const isTypedDecimal = roundTo(amount, 2) === amount && getDistance(fraction.value) > 0.005;
-  if (isTypedDecimal || amount < 0.1) return { text: formatNumber(amount, 2), value: amount };
-  if (amount >= 10) return { text: formatNumber(amount, 0), value: amount };
+  if (amount < 0.1 || (isTypedAmount(amount) && getDistance(fraction.value) > 0.005)) {
+    return { text: formatNumber(amount, 2), value: amount };
+  }
   const value = whole + fraction.value;
   return { text: `${Math.floor(value) || ''}${fraction.symbol}`, value };
 }
@@ -123,9 +136,8 @@ export function formatPortion(food: Measures, quantity: Quantity): string {
 
 /** The initial text of an amount field. */
 export function formatAmountInput({ amount, unit }: Quantity<Unit>): string {
-  const isTypedAmount = roundTo(amount, 2) === amount;
   const gramDecimalCount = amount < 10 ? 1 : 0;
-  const decimalCount = unit === 'g' && !isTypedAmount ? gramDecimalCount : 2;
+  const decimalCount = unit === 'g' && !isTypedAmount(amount) ? gramDecimalCount : 2;
   return String(Math.max(MIN_AMOUNT, roundTo(amount, decimalCount)));
 }
 

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { playSelectionHaptic } from '../components/haptics';
@@ -7,7 +8,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useTabBarOffset } from '../components/useBottomInset';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { createStyleHook, radii, shadows, sizes, spacing } from '../theme';
+import { createStyleHook, radii, shadows, sizes, spacing, useColors } from '../theme';
 import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
@@ -20,37 +21,53 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
+  const { background } = useColors();
   const bottom = useTabBarOffset();
   if (useIsKeyboardVisible()) return null;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const isActive = index === state.index;
-        const color = isActive ? 'tabActive' : 'tabInactive';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isActive}
-            style={[styles.tab, isActive && styles.activeTab]}
-            onPress={() => {
-              playSelectionHaptic();
-              navigation.navigate(route.name);
-            }}
-          >
-            <Icon name={TAB_ICONS[route.name as keyof TabParamList]} size={23} color={color} />
-            <Text preset="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {route.name}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottom + sizes.tabBar }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const isActive = index === state.index;
+          const color = isActive ? 'tabActive' : 'tabInactive';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isActive}
+              style={[styles.tab, isActive && styles.activeTab]}
+              onPress={() => {
+                playSelectionHaptic();
+                navigation.navigate(route.name);
+              }}
+            >
+              <Icon name={TAB_ICONS[route.name as keyof TabParamList]} size={23} color={color} />
+              <Text
+                preset="caption"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
+                {route.name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: sizes.tabBarMargin,
@@ -65,13 +82,13 @@ const useStyles = createStyleHook((colors) => ({
     boxShadow: shadows.floating,
   },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     borderRadius: radii.pill,
   },
+  label: { fontSize: 10.5 },
   activeTab: { backgroundColor: colors.tabActiveTint },
 }));

@@ -33,7 +33,13 @@ export function Dialog(props: DialogProps) {
   }));
   return (
     <OverlayFrame progress={progress} justify="center" onDismiss={props.onCancel}>
-      <Animated.View role="alertdialog" aria-label={title} style={[styles.panel, panelStyle]}>
+      <Animated.View
+        role="alertdialog"
+        aria-modal
+        onAccessibilityEscape={props.onCancel}
+        aria-label={title}
+        style={[styles.panel, panelStyle]}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" preset="heading">
             {title}

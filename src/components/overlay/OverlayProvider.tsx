@@ -3,6 +3,7 @@ import { createContext, useCallback, useContext, useState, type ReactNode } from
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { durations } from '../../theme';
+import { hideToast } from '../Toast';
 
 /** The props of a sheet or dialog. `onClose` takes no result when the user cancels. */
 export interface OverlayProps<Result = void> {
@@ -49,6 +50,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
   const openOverlay = useCallback<OpenOverlay>((render) => {
     const key = nanoid();
     Keyboard.dismiss();
+    hideToast();
     return new Promise((resolve) => {
       const element = render((result) => {
         Keyboard.dismiss();

@@ -69,6 +69,7 @@ export function Sheet({
     <OverlayFrame progress={progress} justify="flex-end" onDismiss={dismissSheet}>
       <Animated.View
         role="dialog"
+        aria-modal
         aria-label={title}
         style={[styles.panel, { marginTop }, panelStyle]}
         onAccessibilityEscape={dismissSheet}

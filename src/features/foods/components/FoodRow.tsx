@@ -27,7 +27,7 @@ function getAmountTexts({ food, blocks, lastQuantity }: FoodRowProps) {
   if (lastQuantity) return { amount: formatQuantity(lastQuantity, null), caption: 'last time' };
   const gramsPerBlock = getGramsPerBlock(food);
   if (gramsPerBlock === null) return { amount: null, caption: 'No blocks' };
-  const caption = blocks === 1 ? `${food.category} block` : formatBlocks(blocks, food.category);
+  const caption = blocks === 1 ? `${food.category} block` : formatBlocks(blocks);
   return { amount: formatGrams(gramsPerBlock * blocks), caption };
 }
 

@@ -85,7 +85,7 @@ export function DayTotals({
             return (
               <G key={macro}>
                 <GaugeArc {...arc} color={`${macro}Tint`} />
-                <GaugeArc {...arc} color={`${macro}Fill`} end={end} />
+                <GaugeArc {...arc} color={end > 0 ? `${macro}Fill` : `${macro}Tint`} end={end} />
               </G>
             );
           })}

@@ -35,7 +35,7 @@ function PlannedMealRow({ meal, date }: { meal: PlannedMeal; date: string }) {
     <ListRow
       title="Log this meal"
       subtitle={formatFoodTitles(meal)}
-      leading={<IconTile name="check" size={36} />}
+      leading={<IconTile name="playlist-plus" size={36} />}
       onPress={useLogPlannedMeal(meal, date)}
     />
   );
@@ -61,8 +61,7 @@ export function MealGroupCard({ group, date, onAdd, onEditEntry }: MealGroupCard
         {meal?.name ?? 'Other'}
         {meal && (
           <Text preset="secondary" color="textSecondary">
-            {' '}
-            {formatTime(meal.timeMinutes)}
+            {`\u2002${formatTime(meal.timeMinutes)}`}
           </Text>
         )}
       </Text>

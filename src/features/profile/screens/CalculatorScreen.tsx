@@ -64,7 +64,7 @@ export function CalculatorScreen({ navigation }: ScreenProps<'Calculator'>) {
     <TextButton
       label={WEIGHT_UNITS[values.unitSystem]}
       icon="swap-horizontal"
-      accessibilityLabel={`Switch to ${WEIGHT_UNITS[otherUnitSystem]}`}
+      accessibilityLabel={`${WEIGHT_UNITS[values.unitSystem]}, switch to ${WEIGHT_UNITS[otherUnitSystem]}`}
       onPress={switchWeightUnit}
     />
   );
@@ -73,7 +73,7 @@ export function CalculatorScreen({ navigation }: ScreenProps<'Calculator'>) {
     <Screen>
       <BackHeader title="Block calculator">
         <IconButton
-          icon="help"
+          icon="book-open-outline"
           label="Paleo and Zone basics"
           onPress={() => navigation.navigate('Basics')}
         />

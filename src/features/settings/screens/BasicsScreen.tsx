@@ -1,5 +1,6 @@
 import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
 import { CairnMark } from '../../../components/CairnMark';
 import { RowsCard } from '../../../components/Card';
 import { EqualColumns } from '../../../components/EqualColumns';
@@ -14,9 +15,10 @@ import { SummaryCard } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
 import { MACRO_GRAMS_PER_BLOCK } from '../../../domain/blocks';
 import { CARB_ZONE_CLASSES, MACROS } from '../../../domain/food';
+import type { ScreenProps } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 
-const BLOCK_EXAMPLES = { protein: 'about 1 egg', carb: 'about ⅓ apple', fat: 'about 3 almonds' };
+const BLOCK_EXAMPLES = { protein: '≈ 1 egg', carb: '≈ ⅓ apple', fat: '≈ 3 almonds' };
 
 const ZONE_CLASS_TEXTS = {
   favorable:
@@ -50,7 +52,7 @@ const PALEO_GROUPS = [
 
 const rowStyle = { paddingVertical: spacing.md };
 
-export function BasicsScreen() {
+export function BasicsScreen({ navigation }: ScreenProps<'Basics'>) {
   return (
     <Screen>
       <BackHeader title="Paleo and Zone basics" />
@@ -59,7 +61,7 @@ export function BasicsScreen() {
           <Row gap="lg">
             <CairnMark size={56} />
             <Text fill preset="section" color="onSummary">
-              Paleo is what you eat. The Zone is how much.
+              Paleo is what you eat.{'\n'}The Zone is how much.
             </Text>
           </Row>
         </SummaryCard>
@@ -109,6 +111,11 @@ export function BasicsScreen() {
         <Banner
           icon="medical-bag"
           message="This is not medical advice. If you are pregnant or have a health condition, talk to your doctor before changing how you eat."
+        />
+        <Button
+          label="Work out your blocks"
+          variant="secondary"
+          onPress={() => navigation.navigate('Calculator', undefined, { pop: true })}
         />
       </ScrollContent>
     </Screen>

@@ -72,7 +72,7 @@ export function WorkoutOverview({ workout }: { workout: WorkoutWithBest }) {
       </RowsCard>
       {hasPairedLoads && (
         <Text preset="secondary" color="textSecondary">
-          Paired figures are for men / women. Scale them to suit you.
+          Figures are men / women. Scale them to suit you.
         </Text>
       )}
     </>
