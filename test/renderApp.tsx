@@ -9,6 +9,8 @@ import { advanceTime, openTab } from './user';
 /** Sunday 10 January 2027 at 09:41, local time. */
 const DEFAULT_NOW = new Date(2027, 0, 10, 9, 41);
 
+const resumeListeners = new Set<(state: string) => void>();
+
 export function setWindowSize(width: number, height: number) {
   const size = { width, height, scale: 2, fontScale: 1 };
   return act(async () => Dimensions.set({ window: size, screen: size }));
@@ -20,8 +22,6 @@ export async function resumeApp(now = new Date()) {
   await act(async () => resumeListeners.forEach((listener) => listener('active')));
   await advanceTime();
 }
-
-const resumeListeners = new Set<(state: string) => void>();
 
 interface RenderOptions {
   now?: Date;
@@ -57,8 +57,9 @@ export async function renderApp({ now = DEFAULT_NOW, seed, configure, tab }: Ren
     ...context,
     /** The rows of a SQL query, as arrays. */
     query: (statement: string) => connection.queryRows(statement, []),
-    async relaunch() {
+    async relaunch(whileClosed?: () => void) {
       screen.unmount();
+      whileClosed?.();
       await launch();
     },
   };

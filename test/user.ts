@@ -1,7 +1,7 @@
 // The gestures of a user. Each resolves after the app has finished responding.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-type Name = string | RegExp;
+import { getButton, getControl, type Name } from './queries';
 
 /** Longer than the app's animations and its double-tap interval. */
 const SETTLE_MS = 500;
@@ -12,10 +12,6 @@ export async function advanceTime(durationMs = SETTLE_MS) {
   for (let step = 0; step < SETTLE_STEP_COUNT; step++) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs / SETTLE_STEP_COUNT));
   }
-}
-
-export function getButton(name: Name) {
-  return screen.getByRole('button', { name });
 }
 
 /** Taps `element` `tapCount` times, 30 ms apart. */
@@ -34,11 +30,11 @@ export async function press(...names: Name[]) {
 }
 
 export function openTab(name: string) {
-  return tap(screen.getByRole('tab', { name }));
+  return tap(getControl('tab', name));
 }
 
 export function choose(name: Name, role = 'radio') {
-  return tap(screen.getByRole(role, { name }));
+  return tap(getControl(role, name));
 }
 
 /** Replaces the text of each field, by label. */
@@ -56,9 +52,9 @@ export async function pick(name: Name, value: string) {
   await press('Done');
 }
 
-export async function openFood(query: string, rowName: Name = new RegExp(`^${query}`, 'i')) {
-  await fill({ 'Search foods': query });
-  await tap(screen.getAllByRole('button', { name: rowName })[0]);
+export async function openFood(title: string) {
+  await fill({ 'Search foods': title });
+  await press(new RegExp(`^${title} `));
 }
 
 export async function enterAmount(text: string) {
