@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,8 @@ interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'ListHeaderCo
   footer?: ReactNode;
   /** The list scrolls to the top when this value changes. */
   scrollResetKey?: string;
+  /** The infinite query whose next page loads as the end of the list approaches. */
+  pagedQuery?: { hasNextPage: boolean; fetchNextPage: () => unknown };
 }
 
 /** The body of a screen whose rows are virtualized. */
@@ -24,8 +27,10 @@ export function ScreenList<Item>({
   header,
   footer,
   scrollResetKey,
+  pagedQuery,
   ...props
 }: ScreenListProps<Item>) {
+  const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Item>>(null);
   const { contentRef, setFocusedField, scrollProps } = useFocusedFieldScroll((offset) =>
@@ -49,6 +54,11 @@ export function ScreenList<Item>({
               <FocusedFieldContext value={setFocusedField}>{header}</FocusedFieldContext>
             </View>
           ) : null
+        }
+        onEndReachedThreshold={2}
+        // A hidden list can measure every row as 0 high, and would then load page after page.
+        onEndReached={() =>
+          navigation.isFocused() && pagedQuery?.hasNextPage && pagedQuery.fetchNextPage()
         }
         {...scrollProps}
         {...props}

@@ -1,5 +1,5 @@
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { api, type StoreContext } from './api';
 import { onlineApi } from './onlineApi';
@@ -27,6 +27,7 @@ type AppState = ReturnType<AppStore['getState']>;
 export type AppThunk = ThunkAction<Promise<void>, AppState, StoreContext, UnknownAction>;
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppStore = useStore.withTypes<AppStore>();
 const useAppSelector = useSelector.withTypes<AppState>();
 
 /** Like `useState`, for a view preference that persists across launches. */

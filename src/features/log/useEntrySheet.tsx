@@ -8,7 +8,8 @@ import { findNearestMeal } from '../../domain/planTimes';
 import { getTimeMinutes } from '../../domain/timeOfDay';
 import type { LogTarget } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { useListMealsQuery } from '../plan/planApi';
+import { useAppStore } from '../../store/store';
+import { planApi } from '../plan/planApi';
 import { EntrySheet } from './components/EntrySheet';
 import {
   useCreateEntryMutation,
@@ -21,15 +22,22 @@ import {
 export function useEntrySheet() {
   const openOverlay = useOpenOverlay();
   const { clock } = useServices();
-  const planMeals = (useListMealsQuery().data ?? []).map(getMealSnapshot);
+  const store = useAppStore();
   const [createEntry] = useCreateEntryMutation();
   const [updateEntry] = useUpdateEntryMutation();
   const [deleteEntries] = useDeleteEntriesMutation();
   const [restoreEntry] = useRestoreEntryMutation();
 
+  /** Reads the cache without subscribing, so that a plan change does not render the food list. */
+  function getPlanMeals() {
+    const { data: meals = [] } = planApi.endpoints.listMeals.select()(store.getState());
+    return meals.map(getMealSnapshot);
+  }
+
   /** Resolves to true if the user saved the entry. */
   function logFood({ food, quantity }: FoodPortion, target?: LogTarget) {
     const now = clock.getNow();
+    const planMeals = getPlanMeals();
     const date = target?.date ?? toCalendarDate(now);
     const meal = target?.meal ?? findNearestMeal(planMeals, getTimeMinutes(now));
     return openOverlay<true>((onClose) => (
@@ -60,7 +68,7 @@ export function useEntrySheet() {
     void openOverlay<true>((onClose) => (
       <EntrySheet
         food={food}
-        planMeals={planMeals}
+        planMeals={getPlanMeals()}
         initialFields={{ quantity: { amount, unit }, date, meal }}
         submitLabel="Save entry"
         onSave={(fields) => updateEntry({ entry, fields }).unwrap()}

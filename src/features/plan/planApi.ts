@@ -2,7 +2,7 @@ import { api, defineRead, defineWrite } from '../../store/api';
 import * as mealRepository from './mealRepository';
 import * as plannedFoodRepository from './plannedFoodRepository';
 
-const planApi = api.injectEndpoints({
+export const planApi = api.injectEndpoints({
   endpoints: (build) => ({
     listMeals: build.query(defineRead(mealRepository.listMeals, ['Plan', 'Foods'])),
     createMeal: build.mutation(defineWrite(mealRepository.createMeal, ['Plan'])),

@@ -33,7 +33,8 @@ export function useMealActions(meals: PlannedMeal[], onDeleted?: () => void) {
   const resolveReminder = useReminderPermission();
   const [createMeal] = useCreateMealMutation();
   const [updateMeals] = useUpdateMealsMutation();
-  const [stepMealBlocks] = useStepMealBlocksMutation();
+  // Selecting no status avoids two extra renders of every card on each tap.
+  const [stepMealBlocks] = useStepMealBlocksMutation({ selectFromResult: () => ({}) });
   const [deleteStoredMeal] = useDeleteMealMutation();
   const [restoreMeal] = useRestoreMealMutation();
   const plannedBlocks = sumBlocks(meals);

@@ -98,8 +98,7 @@ export function FoodBrowser({
                 onCreateFood={() => createFood({ name: query.trim() })}
               />
             }
-            onEndReachedThreshold={2}
-            onEndReached={() => search.hasNextPage && search.fetchNextPage()}
+            pagedQuery={search}
           />
         )}
       </QueryView>

@@ -93,7 +93,7 @@ export function WeightScreen() {
                 <WeightRow entry={item} previous={entries[index + 1]} />
               </CardSegment>
             )}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+            pagedQuery={query}
           />
         )}
       </QueryView>

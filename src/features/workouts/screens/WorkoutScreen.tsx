@@ -73,7 +73,11 @@ function WorkoutContent({
         </CardSegment>
       )}
       ListEmptyComponent={
-        <Banner icon="flag-checkered" message="No results yet. Log one to set your first best." />
+        <Banner
+          icon="flag-checkered"
+          message="No results yet."
+          action={{ label: 'Log your first', onPress: openResultSheet }}
+        />
       }
       footer={
         <Row gap="sm">

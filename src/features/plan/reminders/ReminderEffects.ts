@@ -18,8 +18,11 @@ const syncReminders: AppThunk = (dispatch, _getState, { database, services }) =>
     showPermissionToast(services);
   }, 'Your meals are saved, but their reminders couldn’t be updated.');
 
-/** Reconciles reminders at launch, on resume and after each plan change, and opens tapped ones. */
-export function useReminderEffects(): void {
+/**
+ * Reconciles reminders at launch, on resume and after each plan change, and opens tapped ones.
+ * It is a component, not a hook, so that a plan change does not render its parent again.
+ */
+export function ReminderEffects() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { reminders } = useServices();
@@ -35,4 +38,6 @@ export function useReminderEffects(): void {
     () => reminders.addResponseListener((mealId) => navigation.navigate('Meal', { mealId })),
     [navigation, reminders],
   );
+
+  return null;
 }
