@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyleHook, radii, spacing } from '../theme';
 import { CairnMark } from './CairnMark';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
+
+/** In a shorter window the illustration is omitted, so that the actions stay in view. */
+const MIN_ILLUSTRATED_HEIGHT = 600;
 
 interface EmptyStateProps {
   /** The logo is shown when omitted. */
@@ -18,11 +21,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   return (
     <Column gap="lg" style={styles.container}>
-      <View aria-hidden style={[styles.circle, !icon && styles.markCircle]}>
-        {icon ? <Icon name={icon} size={36} color="primary" /> : <CairnMark size={54} />}
-      </View>
+      {height >= MIN_ILLUSTRATED_HEIGHT && (
+        <View aria-hidden style={[styles.circle, !icon && styles.markCircle]}>
+          {icon ? <Icon name={icon} size={36} color="primary" /> : <CairnMark size={54} />}
+        </View>
+      )}
       <Column gap="sm">
         <Text role="heading" preset={icon ? 'section' : 'heading'} align="center">
           {title}

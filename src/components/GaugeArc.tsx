@@ -46,7 +46,7 @@ export function GaugeArc({ radius, strokeWidth, color, start = 0, end = 1 }: Gau
   );
 }
 
-/** The `Svg` props that put the origin at the center of a square of side `size`. */
+/** The `Svg` props that fill the parent with a square of `size` units, centered on the origin. */
 export function getGaugeFrame(size: number) {
-  return { width: size, height: size, viewBox: `${-size / 2} ${-size / 2} ${size} ${size}` };
+  return { width: '100%', height: '100%', viewBox: `${-size / 2} ${-size / 2} ${size} ${size}` };
 }

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 
 import { createStyleHook, radii, shadows, sizes, spacing } from '../theme';
@@ -18,6 +18,8 @@ interface ToastProps {
 export function showToast(message: string, action?: Action): void {
   const props: ToastProps = { message, action };
   const visibilityTime = action ? VISIBILITY_MS.withAction : VISIBILITY_MS.withoutAction;
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
   ToastMessage.show({ type: 'message', props, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -70,7 +72,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ClearanceContext value={setHeights}>
       {children}
-      <ToastMessage config={toastConfig} position="bottom" bottomOffset={clearance} />
+      <ToastMessage
+        config={toastConfig}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={clearance}
+      />
     </ClearanceContext>
   );
 }

@@ -16,6 +16,7 @@ export interface Quantity<QuantityUnit extends Unit = FoodUnit> {
 export const MIN_AMOUNT = 0.01;
 export const MAX_PORTION_GRAMS = 10_000;
 const GRAMS_PER_OUNCE = 28.35;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Pieces this heavy, such as eggs, are counted even when the amount would fill a cup. */
 const MIN_LARGE_PIECE_GRAMS = 40;
@@ -131,7 +132,8 @@ export function formatGrams(grams: number): string {
 /** "¾ cup · 125 g", or "125 g" when `quantity` is in grams. */
 export function formatPortion(food: Measures, quantity: Quantity): string {
   const text = formatQuantity(quantity, food.pieceLabel);
-  return quantity.unit === 'g' ? text : `${text} · ${formatGrams(convertToGrams(food, quantity))}`;
+  const gramsText = formatGrams(convertToGrams(food, quantity)).replace(' ', NO_BREAK_SPACE);
+  return quantity.unit === 'g' ? text : `${text} · ${gramsText}`;
 }
 
 /** The initial text of an amount field. */

@@ -2,8 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { Dialog } from '../components/overlay/Dialog';
 import { useIsClosing, type OverlayProps } from '../components/overlay/OverlayProvider';
+import { Sheet } from '../components/overlay/Sheet';
 import { useColors, useIsDark } from '../theme';
 import { deviceClock } from './clock';
 
@@ -29,17 +29,16 @@ function AndroidPicker({ onClose, ...props }: DateTimePickerProps) {
   );
 }
 
-/** The iOS picker is an inline view, so it needs a dialog around it. */
+/** The iOS picker is an inline view, about 320 points wide, so it gets a sheet. */
 function IosPicker({ onClose, value, ...props }: DateTimePickerProps) {
   const colors = useColors();
   const isDark = useIsDark();
   const [draft, setDraft] = useState(value);
   return (
-    <Dialog
+    <Sheet
       title={PICKER_TITLES[props.mode]}
-      confirmLabel="Done"
-      onConfirm={() => onClose(draft)}
-      onCancel={() => onClose()}
+      submitAction={{ label: 'Done', onPress: () => onClose(draft) }}
+      onClose={() => onClose()}
     >
       <DateTimePicker
         {...props}
@@ -50,7 +49,7 @@ function IosPicker({ onClose, value, ...props }: DateTimePickerProps) {
         style={{ alignSelf: 'center' }}
         onValueChange={(_, date) => setDraft(date)}
       />
-    </Dialog>
+    </Sheet>
   );
 }
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, useWatch, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type * as z from 'zod/mini';
 
@@ -15,10 +16,21 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   options: SchemaFormOptions<Values, Output>,
 ) {
   const { schema, defaultValues, onSubmit } = options;
-  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    reValidateMode: 'onSubmit',
+  });
   const values = useWatch({ control: form.control, compute: (current: Values) => current });
   const submit = useSubmit(() => form.handleSubmit((output) => onSubmit(output, form.reset))());
-  const { isDirty, errors, isSubmitted } = form.formState;
+  const { isDirty, errors } = form.formState;
+  const hasErrors = Object.keys(errors).length > 0;
+
+  // The whole form is revalidated, because an edit of one field can resolve the error of another.
+  useEffect(() => {
+    if (hasErrors) void form.trigger();
+  }, [form, hasErrors, values]);
+
   return {
     control: form.control,
     getValues: form.getValues,
@@ -30,7 +42,6 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     setField: ((name, value) =>
       form.setValue(name, value, {
         shouldDirty: true,
-        shouldValidate: isSubmitted,
       })) satisfies typeof form.setValue,
   };
 }

@@ -68,15 +68,17 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
     });
   }, []);
 
+  // `collapsable` keeps the native hierarchy unchanged when `aria-hidden` toggles.
   const topOverlay = overlays.filter((overlay) => !overlay.isClosing).at(-1);
   return (
     <OpenOverlayContext value={openOverlay}>
-      <View aria-hidden={topOverlay !== undefined} style={styles.content}>
+      <View collapsable={false} aria-hidden={topOverlay !== undefined} style={styles.content}>
         <HasOverlayContext value={topOverlay !== undefined}>{children}</HasOverlayContext>
       </View>
       {overlays.map((overlay) => (
         <View
           key={overlay.key}
+          collapsable={false}
           aria-hidden={overlay !== topOverlay}
           style={[StyleSheet.absoluteFill, overlay.isClosing && styles.closing]}
         >

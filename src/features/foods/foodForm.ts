@@ -19,6 +19,8 @@ export interface FoodValues {
   protein: string;
   carb: string;
   fat: string;
+  /** Holds no value; it names the error that concerns the three macros together. */
+  macroTotal?: never;
   isPaleo: boolean;
   /** Null follows the suggestion from the macros. */
   category: Category | null;
@@ -64,7 +66,9 @@ export function createFoodSchema(draft: FoodDraft) {
     );
     const totalGrams = roundTo(sumBy(Object.values(readMacros(values)), Number), 2);
     if (totalGrams > MACRO_RULE.max) {
-      readField('fat', { message: `The three add up to ${totalGrams} g. The most is 100 g.` });
+      readField('macroTotal', {
+        message: `The three add up to ${totalGrams} g. The most is 100 g.`,
+      });
     }
     const category = getCategory(values);
     const zoneClass: FieldResult<CarbZoneClass> = values.zoneClass

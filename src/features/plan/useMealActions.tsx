@@ -1,4 +1,4 @@
-import { runAction, showUndoToast } from '../../components/actions';
+import { runAction, showUndoToast, useSubmit } from '../../components/actions';
 import { useOpenOverlay } from '../../components/overlay/OverlayProvider';
 import { usePickers } from '../../components/overlay/usePickers';
 import { showToast } from '../../components/Toast';
@@ -64,13 +64,11 @@ export function useMealActions(meals: PlannedMeal[], onDeleted?: () => void) {
     ));
   }
 
-  function deleteMeal(meal: PlannedMeal) {
-    void runAction(async () => {
-      const deletedMeal = await deleteStoredMeal(meal.id).unwrap();
-      onDeleted?.();
-      showUndoToast(`${meal.name} deleted`, () => restoreMeal(deletedMeal).unwrap());
-    });
-  }
+  const deleteMeal = useSubmit(async (meal: PlannedMeal) => {
+    const deletedMeal = await deleteStoredMeal(meal.id).unwrap();
+    onDeleted?.();
+    showUndoToast(`${meal.name} deleted`, () => restoreMeal(deletedMeal).unwrap());
+  });
 
   return {
     deleteMeal,

@@ -86,7 +86,7 @@ export function GraphRotationProvider({ children }: { children: ReactNode }) {
 
   return (
     <FocusCountContext value={setFocusCount}>
-      <View aria-hidden={isGraphVisible} style={styles.content}>
+      <View collapsable={false} aria-hidden={isGraphVisible} style={styles.content}>
         <OpenGraphContext value={() => setForcedMode('landscape')}>{children}</OpenGraphContext>
       </View>
       {isGraphVisible && <FullScreenGraph onClose={() => setForcedMode('portrait')} />}

@@ -4,11 +4,12 @@ import { useCardStyles } from '../../../components/Card';
 import { FoodIcon } from '../../../components/FoodIcon';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
-import { COMPACT_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatBlocks, getGramsPerBlock } from '../../../domain/blocks';
 import type { Food } from '../../../domain/food';
 import { formatGrams, formatQuantity, type Quantity } from '../../../domain/units';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { spacing } from '../../../theme';
 import { FoodBadges } from './FoodBadges';
 
@@ -36,6 +37,15 @@ export function FoodRow(props: FoodRowProps) {
   const cardStyles = useCardStyles();
   const { amount, caption } = getAmountTexts(props);
   const qualifier = food.qualifier || SOURCE_LABELS[food.source];
+  const isCompact = useIsCompact();
+  const amountTexts = (
+    <>
+      {amount && <Text preset="section">{amount}</Text>}
+      <Text preset="secondary" color="textSecondary" style={styles.caption}>
+        {caption}
+      </Text>
+    </>
+  );
 
   return (
     <Touchable style={[cardStyles.card, styles.card]} onPress={onPress}>
@@ -55,22 +65,13 @@ export function FoodRow(props: FoodRowProps) {
             </Text>
           )}
         </Row>
-      </Column>
-      <Column align="flex-end">
-        {amount && (
-          <Text preset="section" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {amount}
-          </Text>
+        {isCompact && (
+          <Row wrap align="baseline" style={styles.details}>
+            {amountTexts}
+          </Row>
         )}
-        <Text
-          preset="secondary"
-          color="textSecondary"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.caption}
-        >
-          {caption}
-        </Text>
       </Column>
+      {!isCompact && <Column align="flex-end">{amountTexts}</Column>}
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { RowsCard } from '../../../components/Card';
 import { EqualColumns } from '../../../components/EqualColumns';
-import { Field } from '../../../components/form/Field';
+import { Field, FieldError } from '../../../components/form/Field';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { IconTile } from '../../../components/Icon';
@@ -62,6 +62,7 @@ export function FoodSheet({ title, draft, onDelete, onClose }: FoodSheetProps) {
           />
         ))}
       </EqualColumns>
+      <FieldError message={errors.macroTotal?.message} />
       <Field
         label="Category"
         hint={values.category === null ? 'Suggested from the macros' : undefined}

@@ -78,7 +78,7 @@ export function DayTotals({
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.gauge}>
-        <Svg {...getGaugeFrame(GAUGE_SIZE)} style={styles.arcs}>
+        <Svg {...getGaugeFrame(GAUGE_SIZE)}>
           {MACROS.map((macro) => {
             const arc = { radius: RADII[macro], strokeWidth: STROKE_WIDTH };
             const end = allotmentBlocks === null ? 0 : Math.min(1, blocks[macro] / allotmentBlocks);
@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   gauge: { width: '38%', aspectRatio: 1, marginBottom: -spacing.md },
-  arcs: { width: '100%', height: '100%' },
+
   totals: { flex: 1 },
 });

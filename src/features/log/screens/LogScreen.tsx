@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { LargeHeader } from '../../../components/Header';
@@ -8,11 +9,12 @@ import { usePickers } from '../../../components/overlay/usePickers';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { Banner } from '../../../components/Banner';
+
 import { formatDate, formatNearDate } from '../../../domain/dates';
 import { groupEntriesByMeal } from '../../../domain/foodLog';
 import type { MealSnapshot } from '../../../domain/meal';
 import { useToday } from '../../../hooks/useClock';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useListMealsQuery } from '../../plan/planApi';
 import { AllotmentInvitation } from '../../profile/components/AllotmentInvitation';
@@ -23,10 +25,13 @@ import { WeekStrip } from '../components/WeekStrip';
 import { useGetDayQuery } from '../logApi';
 import { useEntrySheet } from '../useEntrySheet';
 
+const LONG_DATE_PATTERN = 'EEEE d MMMM';
+
 export function LogScreen() {
   const navigation = useAppNavigation();
   const { pickDate } = usePickers();
   const { editEntry } = useEntrySheet();
+  const isCompact = useIsCompact();
   const today = useToday();
   // Undefined while the screen follows today, so that it advances at midnight.
   const [pinnedDate, setPinnedDate] = useState<string>();
@@ -35,9 +40,10 @@ export function LogScreen() {
   const { data: plan = [] } = useListMealsQuery();
   useGraphOnRotation();
 
-  const formatLongDate = (value: string) => formatNearDate(value, today, 'EEEE d MMMM');
   const getEmptyMessage = (value: string) =>
-    value === today ? 'Nothing logged today.' : `Nothing logged on ${formatLongDate(value)}.`;
+    value === today
+      ? 'Nothing logged today.'
+      : `Nothing logged on ${formatNearDate(value, today, LONG_DATE_PATTERN)}.`;
 
   function selectDate(nextDate: string) {
     setPinnedDate(nextDate === today ? undefined : nextDate);
@@ -50,7 +56,11 @@ export function LogScreen() {
   return (
     <Screen>
       <LargeHeader
-        overline={date === today ? `Today, ${formatDate(date, 'd MMMM')}` : formatLongDate(date)}
+        overline={
+          date === today
+            ? `Today, ${formatDate(date, 'd MMMM')}`
+            : formatNearDate(date, today, isCompact ? undefined : LONG_DATE_PATTERN)
+        }
         title="Log"
       >
         {date !== today && (

@@ -7,8 +7,11 @@ import { getBlockNoun } from '../../../domain/blocks';
 import type { Meal } from '../../../domain/meal';
 import { clampNumber } from '../../../domain/numbers';
 import { sumBlocks } from '../../../domain/planBlocks';
+import { useIsCompact } from '../../../hooks/useIsCompact';
+import { spacing } from '../../../theme';
 
 const SIZE = 124;
+const COMPACT_SIZE = 100;
 const RADIUS = 56;
 const ARC_LENGTH = RADIUS * GAUGE_SWEEP_RADIANS;
 const STROKE_RANGE = { min: 6, max: 11 };
@@ -21,6 +24,8 @@ interface PlanGaugeProps {
 
 /** One segment per meal. A meal that ends beyond the allotment is drawn in the danger color. */
 export function PlanGauge({ meals, allotmentBlocks }: PlanGaugeProps) {
+  const isCompact = useIsCompact();
+  const size = isCompact ? COMPACT_SIZE : SIZE;
   const plannedBlocks = sumBlocks(meals);
   const scaleBlocks = Math.max(allotmentBlocks ?? 0, plannedBlocks, 1);
   const shortestLength = (Math.min(...meals.map((meal) => meal.blocks)) / scaleBlocks) * ARC_LENGTH;
@@ -41,23 +46,30 @@ export function PlanGauge({ meals, allotmentBlocks }: PlanGaugeProps) {
   });
 
   return (
-    <View aria-hidden style={styles.gauge}>
-      <Svg {...getGaugeFrame(SIZE)} style={styles.arcs}>
-        <GaugeArc radius={RADIUS} strokeWidth={strokeWidth} color="summaryMuted" />
-        {segments.map(({ id, isOver, ...bounds }) => (
-          <GaugeArc
-            key={id}
-            {...bounds}
-            radius={RADIUS}
-            strokeWidth={strokeWidth}
-            color={isOver ? 'summaryDanger' : 'summaryAccent'}
-          />
-        ))}
-      </Svg>
-      <Text preset="display" color="onSummary" maxFontSizeMultiplier={1}>
+    <View aria-hidden style={[styles.gauge, { width: size, height: size }]}>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg {...getGaugeFrame(SIZE)}>
+          <GaugeArc radius={RADIUS} strokeWidth={strokeWidth} color="summaryMuted" />
+          {segments.map(({ id, isOver, ...bounds }) => (
+            <GaugeArc
+              key={id}
+              {...bounds}
+              radius={RADIUS}
+              strokeWidth={strokeWidth}
+              color={isOver ? 'summaryDanger' : 'summaryAccent'}
+            />
+          ))}
+        </Svg>
+      </View>
+      <Text preset={isCompact ? 'heading' : 'display'} color="onSummary" maxFontSizeMultiplier={1}>
         {plannedBlocks}
       </Text>
-      <Text preset="secondary" color="onSummary" maxFontSizeMultiplier={1} style={styles.caption}>
+      <Text
+        preset="secondary"
+        color="onSummary"
+        maxFontSizeMultiplier={1}
+        style={{ fontSize: isCompact ? 10 : 11.5 }}
+      >
         {allotmentBlocks === null ? getBlockNoun(plannedBlocks) : `of ${allotmentBlocks} blocks`}
       </Text>
     </View>
@@ -65,7 +77,10 @@ export function PlanGauge({ meals, allotmentBlocks }: PlanGaugeProps) {
 }
 
 const styles = StyleSheet.create({
-  gauge: { width: SIZE, height: SIZE - 12, alignItems: 'center', justifyContent: 'center' },
-  arcs: { position: 'absolute', top: 0 },
-  caption: { fontSize: 11.5, marginTop: -2 },
+  gauge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: -spacing.md,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Banner } from '../../../components/Banner';
 import { Column, Row } from '../../../components/Stack';
 import { SummaryCard, SummaryRow } from '../../../components/SummaryCard';
@@ -10,6 +12,8 @@ import { createStyleHook, radii, spacing } from '../../../theme';
 import { AllotmentInvitation } from '../../profile/components/AllotmentInvitation';
 import { useProfile } from '../../profile/profileApi';
 import { PlanGauge } from './PlanGauge';
+
+const MIN_ROWS_WIDTH = 130;
 
 interface StatusRowProps {
   remainingBlocks: number;
@@ -30,6 +34,7 @@ function StatusRow({ remainingBlocks, onRebalance }: StatusRowProps) {
 
 export function PlanSummary({ meals, onRebalance }: { meals: Meal[]; onRebalance: () => void }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { allotmentBlocks } = useProfile();
   const plannedBlocks = sumBlocks(meals);
   const remainingBlocks = allotmentBlocks === null ? null : allotmentBlocks - plannedBlocks;
@@ -38,9 +43,9 @@ export function PlanSummary({ meals, onRebalance }: { meals: Meal[]; onRebalance
   return (
     <>
       <SummaryCard style={styles.card}>
-        <Row wrap gap="lg" justify="center">
+        <Row wrap justify="center">
           <PlanGauge meals={meals} allotmentBlocks={allotmentBlocks} />
-          <Column style={styles.rows}>
+          <Column style={[styles.rows, { flexBasis: MIN_ROWS_WIDTH * fontScale }]}>
             <SummaryRow label="Daily allotment" value={String(allotmentBlocks ?? '–')} />
             <SummaryRow label="Planned" value={String(plannedBlocks)} />
             <SummaryRow label="Remaining" value={remainingText} isLast>
@@ -66,7 +71,7 @@ export function PlanSummary({ meals, onRebalance }: { meals: Meal[]; onRebalance
 
 const useStyles = createStyleHook((colors) => ({
   card: { padding: spacing.lg },
-  rows: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  rows: { flexGrow: 1, flexShrink: 1 },
   overValue: {
     overflow: 'hidden',
     paddingHorizontal: 6,

@@ -59,9 +59,9 @@ export function BasicsScreen({ navigation }: ScreenProps<'Basics'>) {
       <ScrollContent>
         <SummaryCard>
           <Row gap="lg">
-            <CairnMark size={56} />
+            <CairnMark size={48} />
             <Text fill preset="section" color="onSummary">
-              Paleo is what you eat.{'\n'}The Zone is how much.
+              Paleo is what you eat. The Zone is how much.
             </Text>
           </Row>
         </SummaryCard>

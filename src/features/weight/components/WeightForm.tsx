@@ -1,5 +1,3 @@
-import { Keyboard } from 'react-native';
-
 import { runAction, showUndoToast } from '../../../components/actions';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -39,10 +37,7 @@ function WeightFields({ form }: { form: ReturnType<typeof useWeightForm> }) {
 }
 
 export function NewWeightCard() {
-  const form = useWeightForm(null, () => {
-    Keyboard.dismiss();
-    showToast('Weight saved');
-  });
+  const form = useWeightForm(null, () => showToast('Weight saved'));
   useDiscardPrompt(form.values.weight.trim() !== '');
   return (
     <Card style={{ padding: spacing.lg, gap: spacing.md }}>
