@@ -11,12 +11,17 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
       'import/no-restricted-paths': [
         'error',
         {
           zones: [
-            { target: ['./src', './index.ts'], from: ['./dev', './scripts'] },
-            { target: './src/**/!(*.test).{ts,tsx}', from: './test/**' },
+            { target: ['./src', './index.ts'], from: ['./dev', './e2e', './scripts', './test'] },
             { target: './src/domain', from: './src', except: ['./domain'] },
             { target: ['./src/components', './src/database'], from: './src/features' },
           ],

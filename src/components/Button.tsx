@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { radii, sizes, spacing, useColors, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -46,7 +46,13 @@ export function Button({
       {...props}
     >
       {icon && <Icon name={icon} size={20} color={foreground} />}
-      <Text preset="strong" color={foreground} align="center" style={styles.label}>
+      <Text
+        preset="strong"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -63,7 +69,12 @@ export function TextButton({ label, icon, color = 'primary', ...props }: TextBut
   return (
     <Touchable style={styles.textButton} {...props}>
       {icon && <Icon name={icon} size={20} color={color} />}
-      <Text preset="strong" color={color} style={[styles.label, styles.textButtonLabel]}>
+      <Text
+        preset="strong"
+        color={color}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={[styles.label, styles.textButtonLabel]}
+      >
         {label}
       </Text>
     </Touchable>

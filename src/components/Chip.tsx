@@ -56,7 +56,7 @@ const useStyles = createStyleHook((colors) => ({
   chip: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: 240,
+    maxWidth: '100%',
     justifyContent: 'center',
     alignItems: 'center',
     paddingHorizontal: 14,

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from './Stack';
 
-const MIN_COLUMN_WIDTH = 80;
+const MIN_COLUMN_WIDTH = 86;
 
 /** Children of equal width side by side, which wrap when the system font size is large. */
 export function EqualColumns({ gap, children }: { gap?: 'sm'; children: ReactNode }) {

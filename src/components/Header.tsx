@@ -26,7 +26,7 @@ export function LargeHeader({ title, overline, children }: HeaderProps & { overl
         >
           {overline}
         </Text>
-        <Text role="heading" preset="title">
+        <Text role="heading" preset="title" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
       </Column>

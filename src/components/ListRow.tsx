@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { Icon } from './Icon';
 import { Column } from './Stack';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -18,6 +18,13 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, leading, trailing, hasChevron, onPress }: ListRowProps) {
+  // With a large system font there is no room for text beside the title.
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const trailingText = typeof trailing === 'string' && (
+    <Text preset="secondary" color="textSecondary" style={!isStacked && styles.trailingText}>
+      {trailing}
+    </Text>
+  );
   const content = (
     <>
       {leading}
@@ -28,14 +35,9 @@ export function ListRow({ title, subtitle, leading, trailing, hasChevron, onPres
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && trailingText}
       </Column>
-      {typeof trailing === 'string' ? (
-        <Text preset="secondary" color="textSecondary" align="right" style={styles.trailingText}>
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      {trailingText ? !isStacked && trailingText : trailing}
       {hasChevron && <Icon name="chevron-right" size={20} color="borderStrong" />}
     </>
   );
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  trailingText: { maxWidth: '45%' },
+  trailingText: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import { Card } from '../../../components/Card';
@@ -14,6 +14,7 @@ import { formatGrams } from '../../../domain/units';
 import { spacing } from '../../../theme';
 
 const GAUGE_SIZE = 120;
+const MIN_TOTALS_WIDTH = 124;
 const STROKE_WIDTH = 10;
 const RADII: Record<Macro, number> = { protein: 54, carb: 41, fat: 28 };
 
@@ -73,6 +74,7 @@ export function DayTotals({
   entries: LogEntry[];
   allotmentBlocks: number | null;
 }) {
+  const { fontScale } = useWindowDimensions();
   const blocks = sumBlocksByMacro(entries);
   const grams = sumMacroGrams(entries);
   return (
@@ -91,7 +93,7 @@ export function DayTotals({
           })}
         </Svg>
       </View>
-      <Column gap="xs" style={styles.totals}>
+      <Column gap="xs" style={[styles.totals, { flexBasis: MIN_TOTALS_WIDTH * fontScale }]}>
         {MACROS.map((macro) => (
           <MacroTotal
             key={macro}
@@ -109,11 +111,13 @@ export function DayTotals({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
     alignItems: 'center',
     gap: spacing.gutter,
     paddingHorizontal: spacing.lg,
   },
   gauge: { width: '38%', aspectRatio: 1, marginBottom: -spacing.md },
 
-  totals: { flex: 1 },
+  totals: { flexGrow: 1, flexShrink: 1 },
 });

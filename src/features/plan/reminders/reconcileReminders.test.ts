@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakeReminders } from '../../../../dev/fakes/fakeReminders';
 import { seedProfile } from '../../../../dev/scenarios/samplePlan';
