@@ -65,6 +65,8 @@ module.exports = {
       },
     ],
     ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND.primary }],
+    // The app is in English only, so its layout is not mirrored on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
   ],
   extra: { supportEmail: getSupportEmail() },

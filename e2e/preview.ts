@@ -8,7 +8,7 @@ const SETTLE_MS = 450;
 type Name = string | RegExp;
 
 /** The browser preview, operated by role and accessible name. */
-export class Preview {
+class Preview {
   constructor(readonly page: Page) {}
 
   /** `parameters` is a URL query string, such as "scenario=sample". */

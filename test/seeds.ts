@@ -3,7 +3,7 @@ import type { Food } from '../src/domain/food';
 import { saveFood } from '../src/features/foods/foodRepository';
 
 /** 20 g of protein per 100 g, so one block is 35 g. */
-export const TEST_FOOD: Food = {
+const TEST_FOOD: Food = {
   id: 'user-test',
   name: 'Test jerky',
   title: 'Test jerky',

@@ -2,7 +2,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { showToast } from '../../src/components/Toast';
 import { openDatabase } from '../../src/database/openDatabase';
-import type { Orientation } from '../../src/services/orientation';
+import type { Orientation, OrientationMode } from '../../src/services/orientation';
 import type { Services } from '../../src/services/services';
 import { openExpoConnection } from '../../src/services/sqlConnection';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
@@ -10,17 +10,22 @@ import { createFakeReminders } from '../fakes/fakeReminders';
 import { injectFaults } from '../fakes/faultInjection';
 import { getScenario } from '../scenarios/scenarios';
 
-const PORTRAIT_MAX_WIDTH = '430px';
+const FULL_WIDTH_RULE = '#root { max-width: none }';
 
-/** Portrait is simulated by limiting the width. A desktop window is always that narrow. */
+const ORIENTATION_RULES: Record<OrientationMode, string> = {
+  portrait: '',
+  landscape: FULL_WIDTH_RULE,
+  automatic: `@media (max-height: 600px) { ${FULL_WIDTH_RULE} }`,
+};
+
+/** Portrait is simulated by limiting the app to the width of a phone. */
 const browserOrientation: Orientation = {
   async setMode(mode) {
-    const landscapeRule = `@media (max-height: 600px) { #root { max-width: none } }`;
     const styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(`
       body { background: #64748b }
-      #root { max-width: ${PORTRAIT_MAX_WIDTH}; margin: 0 auto; overflow: clip }
-      ${mode === 'portrait' ? '' : landscapeRule}
+      #root { max-width: 430px; margin: 0 auto; overflow: clip }
+      ${ORIENTATION_RULES[mode]}
     `);
     document.adoptedStyleSheets = [styleSheet];
   },
@@ -34,7 +39,7 @@ async function openScenarioConnection(scenarioName: string) {
   return connection;
 }
 
-/** Replaces the services that a browser lacks. The README lists the URL parameters. */
+/** Replaces the services that a browser lacks. docs/development.md lists the URL parameters. */
 export function createBrowserServices(phoneServices: Services): Services {
   // Hides inactive tabs from the keyboard and screen readers, as on a phone.
   enableScreens();

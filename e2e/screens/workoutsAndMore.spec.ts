@@ -59,3 +59,9 @@ test('a failed startup', async ({ app, capture, page }) => {
   await app.launch('fail=CREATE TABLE');
   await capture('error-startup', 'Cairn ran into a problem');
 });
+
+test('a launch that is still opening the database', async ({ app, capture, page, context }) => {
+  await context.route('**/*.wasm', () => undefined);
+  await app.launch();
+  await capture('launch', page.getByRole('progressbar', { name: 'Loading' }));
+});

@@ -22,7 +22,7 @@ export function Card({ style, ...props }: ViewProps) {
   return <View style={[styles.card, style]} {...props} />;
 }
 
-export function Divider() {
+function Divider() {
   return <View style={useCardStyles().divider} />;
 }
 

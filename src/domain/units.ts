@@ -13,8 +13,8 @@ export interface Quantity<QuantityUnit extends Unit = FoodUnit> {
   unit: QuantityUnit;
 }
 
-export const MIN_AMOUNT = 0.01;
-export const MAX_PORTION_GRAMS = 10_000;
+const MIN_AMOUNT = 0.01;
+const MAX_PORTION_GRAMS = 10_000;
 const GRAMS_PER_OUNCE = 28.35;
 const NO_BREAK_SPACE = '\u00a0';
 
