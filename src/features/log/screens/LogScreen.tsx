@@ -78,7 +78,7 @@ export function LogScreen() {
         {(day) => {
           const groups = groupEntriesByMeal(day.entries, day.notes, plan);
           return (
-            <ScrollContent>
+            <ScrollContent key={day.date}>
               <DayTotals entries={day.entries} allotmentBlocks={day.allotmentBlocks} />
               {day.allotmentBlocks === null && <AllotmentInvitation />}
               {groups.length === 0 && (

@@ -71,7 +71,7 @@ export function WeightTrend({ chartHeight, action }: WeightTrendProps) {
 
   return (
     <Column gap="sm" fill={chartHeight === undefined}>
-      <Row gap="sm" align="flex-start">
+      <Row gap="sm">
         <Row fill wrap gap="sm" justify="space-between">
           <Column accessible aria-live="polite">
             <Text preset="secondary" color="textSecondary">
