@@ -7,12 +7,18 @@ const SETTLE_MS = 450;
 
 type Name = string | RegExp;
 
+async function getCenter(target: Locator) {
+  const box = await target.boundingBox();
+  if (!box) throw new Error('target has no bounding box');
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
 /** The browser preview, operated by role and accessible name. */
 class Preview {
   constructor(readonly page: Page) {}
 
   /** `parameters` is a URL query string, such as "scenario=sample". */
-  async launch(parameters = '') {
+  async openPreview(parameters = '') {
     await this.page.goto(`/?${parameters}`);
   }
 
@@ -28,29 +34,45 @@ class Preview {
     return this.page.getByRole('group', { name, exact: true });
   }
 
+  /** Waits afterwards, so that the next tap does not count as a double tap. */
+  async tapElement(target: Locator) {
+    await target.tap();
+    await this.waitForAnimations();
+  }
+
+  /** Taps the center of the button twice, whatever is there at the second tap. */
+  async doubleTapButton(name: Name, intervalMs: number) {
+    await this.getButton(name).tap({ trial: true });
+    const { x, y } = await getCenter(this.getButton(name));
+    await this.page.touchscreen.tap(x, y);
+    await this.page.waitForTimeout(intervalMs);
+    await this.page.touchscreen.tap(x, y);
+    await this.waitForAnimations();
+  }
+
   async openTab(name: string) {
-    await this.page.getByRole('tab', { name }).tap();
+    await this.tapElement(this.page.getByRole('tab', { name }));
   }
 
-  async press(...names: Name[]) {
-    for (const name of names) await this.getButton(name).tap();
+  async pressButton(...names: Name[]) {
+    for (const name of names) await this.tapElement(this.getButton(name));
   }
 
-  async choose(name: Name, role: 'radio' | 'checkbox' | 'switch' = 'radio') {
-    await this.page.getByRole(role, { name, exact: true }).last().tap();
+  async chooseOption(name: Name, role: 'radio' | 'checkbox' | 'switch' = 'radio') {
+    await this.tapElement(this.page.getByRole(role, { name, exact: true }).last());
   }
 
-  async type(name: string, text: string) {
+  async fillField(name: string, text: string) {
     await this.page.getByRole('textbox', { name, exact: true }).last().fill(text);
   }
 
-  async search(text: string) {
+  async fillSearch(text: string) {
     await this.page.getByRole('searchbox').last().fill(text);
   }
 
-  async pick(value: string) {
-    await this.type('Picker value', value);
-    await this.press('Done');
+  async pickValue(value: string) {
+    await this.fillField('Picker value', value);
+    await this.pressButton('Done');
   }
 
   async waitForAnimations() {
@@ -61,11 +83,10 @@ class Preview {
   async swipeLeft(target: Locator) {
     await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await this.waitForAnimations();
-    const box = await target.boundingBox();
-    if (!box) throw new Error('swipe target has no bounding box');
+    const { y } = await getCenter(target);
     const session = await this.page.context().newCDPSession(this.page);
     for (let step = 0; step <= 10; step++) {
-      const touchPoints = [{ x: 220 - step * 14, y: box.y + box.height / 2 }];
+      const touchPoints = [{ x: 220 - step * 14, y }];
       await session.send('Input.dispatchTouchEvent', {
         type: step === 0 ? 'touchStart' : 'touchMove',
         touchPoints,

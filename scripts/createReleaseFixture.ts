@@ -8,7 +8,8 @@ import { getScenario } from '../dev/scenarios/scenarios';
 import migrations from '../src/database/migrations/statements.json';
 import { openDatabase } from '../src/database/openDatabase';
 import { createFoodSchema, getFoodValues } from '../src/features/foods/foodForm';
-import { saveFood, setFavorite } from '../src/features/foods/foodRepository';
+import { setFavorite } from '../src/features/foods/foodRepository';
+import { saveUserFood } from '../src/features/foods/search/saveUserFood';
 
 const NOW = new Date(2027, 0, 10, 12);
 const CUSTOM_FOOD = {
@@ -24,7 +25,7 @@ async function createReleaseFixture(): Promise<void> {
   await database.write(async (session) => {
     await getScenario('sample')(session, NOW);
     await setFavorite(session, { id: FOOD_IDS.egg, favorite: true });
-    await saveFood(session, createFoodSchema(CUSTOM_FOOD).parse(getFoodValues(CUSTOM_FOOD)));
+    await saveUserFood(session, createFoodSchema(CUSTOM_FOOD).parse(getFoodValues(CUSTOM_FOOD)));
   });
   // The `wx` flag refuses to overwrite the fixture of a released version.
   writeFileSync(

@@ -45,22 +45,22 @@ export async function renderApp({ now = DEFAULT_NOW, seed, configure, tab }: Ren
   const context = createTestServices(connection);
   configure?.(context);
 
-  async function launch() {
+  async function launchApp() {
     render(<App services={context.services} />);
     await advanceTime();
   }
 
-  await launch();
+  await launchApp();
   if (tab) await openTab(tab);
 
   return {
     ...context,
     /** The rows of a SQL query, as arrays. */
-    query: (statement: string) => connection.queryRows(statement, []),
-    async relaunch(whileClosed?: () => void) {
+    queryRows: (statement: string) => connection.queryRows(statement, []),
+    async relaunchApp(whileClosed?: () => void) {
       screen.unmount();
       whileClosed?.();
-      await launch();
+      await launchApp();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { seedMeals, seedProfile, type SampleMeal } from '../dev/scenarios/samplePlan';
 import type { Food } from '../src/domain/food';
-import { saveFood } from '../src/features/foods/foodRepository';
+import { saveUserFood } from '../src/features/foods/search/saveUserFood';
 
 /** 20 g of protein per 100 g, so one block is 35 g. */
 const TEST_FOOD: Food = {
@@ -26,7 +26,7 @@ const TEST_FOOD: Food = {
 };
 
 export function seedTestFood(session) {
-  return saveFood(session, TEST_FOOD);
+  return saveUserFood(session, TEST_FOOD);
 }
 
 export const LUNCH: SampleMeal = {

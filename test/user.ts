@@ -15,30 +15,30 @@ export async function advanceTime(durationMs = SETTLE_MS) {
 }
 
 /** Taps `element` `tapCount` times, 30 ms apart. */
-export async function tap(element, tapCount = 1) {
+export async function tapElement(element, tapCount = 1) {
   for (let index = 0; index < tapCount; index++) {
     await act(async () => {
-      fireEvent.press(element);
+      fireEvent.press(element, { nativeEvent: {} });
       await jest.advanceTimersByTimeAsync(30);
     });
   }
   await advanceTime();
 }
 
-export async function press(...names: Name[]) {
-  for (const name of names) await tap(getButton(name));
+export async function pressButton(...names: Name[]) {
+  for (const name of names) await tapElement(getButton(name));
 }
 
 export function openTab(name: string) {
-  return tap(getControl('tab', name));
+  return tapElement(getControl('tab', name));
 }
 
-export function choose(name: Name, role = 'radio') {
-  return tap(getControl(role, name));
+export function chooseOption(name: Name, role = 'radio') {
+  return tapElement(getControl(role, name));
 }
 
 /** Replaces the text of each field, by label. */
-export async function fill(textByLabel: Record<string, string>) {
+export async function fillFields(textByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textByLabel)) {
     await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
   }
@@ -46,18 +46,18 @@ export async function fill(textByLabel: Record<string, string>) {
 }
 
 /** Opens a date or time picker with the button `name`, and picks `value`. */
-export async function pick(name: Name, value: string) {
-  await press(name);
-  await fill({ 'Picker value': value });
-  await press('Done');
+export async function pickValue(name: Name, value: string) {
+  await pressButton(name);
+  await fillFields({ 'Picker value': value });
+  await pressButton('Done');
 }
 
 export async function openFood(title: string) {
-  await fill({ 'Search foods': title });
-  await press(new RegExp(`^${title} `));
+  await fillFields({ 'Search foods': title });
+  await pressButton(new RegExp(`^${title} `));
 }
 
 export async function enterAmount(text: string) {
-  await press(/^Amount:/);
-  await fill({ Amount: text });
+  await pressButton(/^Amount:/);
+  await fillFields({ Amount: text });
 }

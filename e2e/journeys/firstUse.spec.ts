@@ -4,28 +4,28 @@ test('a new user finds a food, plans a day, reloads and finds it all there', asy
   app,
   page,
 }) => {
-  await app.launch();
-  await app.search('chicken breast');
-  await app.press(/^Chicken breast Paleo skinless, roasted/);
+  await app.openPreview();
+  await app.fillSearch('chicken breast');
+  await app.pressButton(/^Chicken breast Paleo skinless, roasted/);
   await expect(app.getButton('Amount: 23 g')).toBeVisible();
-  await app.press('Add to favorites', 'Back');
+  await app.pressButton('Add to favorites', 'Back');
 
   await app.openTab('Plan');
-  await app.press('Set allotment');
-  await app.type('Weight', '80');
-  await app.type('Body fat', '20');
-  await app.press('Apply', 'Create 5-meal default', 'New meal');
-  await app.choose('After training');
-  await app.press('Save meal', 'Lunch time: 13:00');
-  await app.pick('12:15');
-  await app.press('Decrease Breakfast blocks');
+  await app.pressButton('Set allotment');
+  await app.fillField('Weight', '80');
+  await app.fillField('Body fat', '20');
+  await app.pressButton('Apply', 'Create 5-meal default', 'New meal');
+  await app.chooseOption('After training');
+  await app.pressButton('Save meal', 'Lunch time: 13:00');
+  await app.pickValue('12:15');
+  await app.pressButton('Decrease Breakfast blocks');
   await expect(app.getGroup('Planned: 14.5')).toBeVisible();
 
   await page.reload();
 
-  await app.press(/^Chicken breast Paleo skinless, roasted/);
+  await app.pressButton(/^Chicken breast Paleo skinless, roasted/);
   await expect(app.getButton('Remove from favorites')).toBeVisible();
-  await app.press('Back');
+  await app.pressButton('Back');
   await app.openTab('Plan');
   await expect(app.getGroup('Daily allotment: 14')).toBeVisible();
   await expect(app.getGroup('Planned: 14.5')).toBeVisible();

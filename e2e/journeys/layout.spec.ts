@@ -7,10 +7,10 @@ test('rotating on Weight shows the graph full screen and keeps typed text', asyn
   app,
   page,
 }) => {
-  await app.launch('scenario=sample');
+  await app.openPreview('scenario=sample');
   await app.openTab('More');
-  await app.press(/^Weight/);
-  await app.type('Weight', '79,5');
+  await app.pressButton(/^Weight/);
+  await app.fillField('Weight', '79,5');
   const graph = page.getByRole('dialog', { name: 'Weight graph' });
 
   await page.setViewportSize(LANDSCAPE);
@@ -22,7 +22,7 @@ test('rotating on Weight shows the graph full screen and keeps typed text', asyn
 });
 
 test('rotating on Plan shows no graph', async ({ app, page }) => {
-  await app.launch('scenario=sample');
+  await app.openPreview('scenario=sample');
   await app.openTab('Plan');
   await page.setViewportSize(LANDSCAPE);
   await app.waitForAnimations();
@@ -34,8 +34,8 @@ test('the focused field and Save stay visible when a keyboard takes part of the 
   app,
   page,
 }) => {
-  await app.launch();
-  await app.press('New food');
+  await app.openPreview();
+  await app.pressButton('New food');
   await app.waitForAnimations();
   const field = page.getByRole('textbox', { name: 'One piece weighs' });
   await field.focus();
@@ -47,8 +47,8 @@ test('the focused field and Save stay visible when a keyboard takes part of the 
 });
 
 test('scrolling loads foods beyond the first page', async ({ app, page }) => {
-  await app.launch();
-  await app.search('lamb');
+  await app.openPreview();
+  await app.fillSearch('lamb');
   await app.getButton(/^Lamb/).waitFor();
   const names = new Set();
 

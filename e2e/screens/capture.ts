@@ -11,11 +11,11 @@ async function findSeriousViolations(page: Page) {
 }
 
 /** Waits for `expected`, saves a screenshot, and checks the screen with axe. */
-type Capture = (name: string, expected: Name | Locator) => Promise<void>;
+type CaptureScreen = (name: string, expected: Name | Locator) => Promise<void>;
 type Name = string | RegExp;
 
-export const test = base.extend<{ capture: Capture }>({
-  capture: async ({ app, page, viewport }, provide, { project }) => {
+export const test = base.extend<{ captureScreen: CaptureScreen }>({
+  captureScreen: async ({ app, page, viewport }, provide, { project }) => {
     const hasNotch = viewport?.width !== 320;
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {

@@ -1,61 +1,61 @@
 import { test } from './capture';
 
-test('empty tracking states', async ({ app, capture }) => {
-  await app.launch();
+test('empty tracking states', async ({ app, captureScreen }) => {
+  await app.openPreview();
   await app.openTab('Log');
-  await capture('log-empty', 'Nothing logged today.');
+  await captureScreen('log-empty', 'Nothing logged today.');
   await app.openTab('More');
-  await capture('more-empty', 'Set your allotment');
-  await app.press('Shopping list');
-  await capture('shopping-empty', 'Nothing to buy');
-  await app.press('Back', 'Export meal notes');
-  await capture('export-empty', /^No notes on these days/);
-  await app.press('Back', 'Weight');
-  await capture('weight-empty', 'No weights yet');
-  await app.type('Weight', '80');
-  await app.press('Save');
-  await capture('weight-one', '80.0 kg');
-  await app.type('Weight', '81');
-  await app.press('Save');
-  await capture('weight-replace', 'Replace this weight?');
+  await captureScreen('more-empty', 'Set your allotment');
+  await app.pressButton('Shopping list');
+  await captureScreen('shopping-empty', 'Nothing to buy');
+  await app.pressButton('Back', 'Export meal notes');
+  await captureScreen('export-empty', /^No notes on these days/);
+  await app.pressButton('Back', 'Weight');
+  await captureScreen('weight-empty', 'No weights yet');
+  await app.fillField('Weight', '80');
+  await app.pressButton('Save');
+  await captureScreen('weight-one', '80.0 kg');
+  await app.fillField('Weight', '81');
+  await app.pressButton('Save');
+  await captureScreen('weight-replace', 'Replace this weight?');
 });
 
-test('log states', async ({ app, capture }) => {
-  await app.launch('scenario=sample');
+test('log states', async ({ app, captureScreen }) => {
+  await app.openPreview('scenario=sample');
   await app.openTab('Log');
-  await capture('log', 'Almonds');
+  await captureScreen('log', 'Almonds');
   await app.getButton('Add to Dinner').scrollIntoViewIfNeeded();
-  await capture('log-planned-meals', 'Log this meal');
-  await app.press(/^Egg /);
-  await capture('log-entry-form', 'Save entry');
-  await app.press('Cancel', 'Add');
-  await capture('picker-log', 'Recently logged');
-  await app.press('Back', 'Choose a date');
-  await app.pick('2026-10-03');
-  await capture('log-empty-day', 'Nothing logged on Saturday 3 October 2026.');
+  await captureScreen('log-planned-meals', 'Log this meal');
+  await app.pressButton(/^Egg /);
+  await captureScreen('log-entry-form', 'Save entry');
+  await app.pressButton('Cancel', 'Add');
+  await captureScreen('picker-log', 'Recently logged');
+  await app.pressButton('Back', 'Choose a date');
+  await app.pickValue('2026-10-03');
+  await captureScreen('log-empty-day', 'Nothing logged on Saturday 3 October 2026.');
 });
 
-test('weight and shopping states', async ({ app, capture, page }) => {
-  await app.launch('scenario=sample');
+test('weight and shopping states', async ({ app, captureScreen, page }) => {
+  await app.openPreview('scenario=sample');
   await app.openTab('More');
-  await app.press(/^Shopping list/);
-  await capture('shopping', 'Clear checked');
-  await app.press('Edit Almonds');
-  await capture('shopping-form', 'Edit item');
-  await app.press('Cancel', 'Back', /^Weight/);
-  await capture('weight', /in 30 days/);
+  await app.pressButton(/^Shopping list/);
+  await captureScreen('shopping', 'Clear checked');
+  await app.pressButton('Edit Almonds');
+  await captureScreen('shopping-form', 'Edit item');
+  await app.pressButton('Cancel', 'Back', /^Weight/);
+  await captureScreen('weight', /in 30 days/);
   await page.getByTestId('weight-chart').click();
-  await capture('weight-touched', /in 30 days/);
-  await app.press(/^Thu 7 Jan/);
-  await capture('weight-form', 'Edit weight');
+  await captureScreen('weight-touched', /in 30 days/);
+  await app.pressButton(/^Thu 7 Jan/);
+  await captureScreen('weight-form', 'Edit weight');
 });
 
-test('ten years of weights', async ({ app, capture, page, viewport }) => {
-  await app.launch('scenario=decade');
+test('ten years of weights', async ({ app, captureScreen, page, viewport }) => {
+  await app.openPreview('scenario=decade');
   await app.openTab('More');
-  await app.press(/^Weight/);
-  await app.choose('All');
-  await capture('weight-decade', /overall/);
+  await app.pressButton(/^Weight/);
+  await app.chooseOption('All');
+  await captureScreen('weight-decade', /overall/);
   await page.setViewportSize({ width: viewport.height, height: viewport.width });
-  await capture('weight-landscape', app.getButton('Close graph'));
+  await captureScreen('weight-landscape', app.getButton('Close graph'));
 });

@@ -1,10 +1,9 @@
 import { useRef } from 'react';
 
 import { getUserMessage } from '../domain/userFacingError';
+import { DOUBLE_TAP_INTERVAL_MS } from './doubleTap';
 import { playSaveHaptic } from './haptics';
 import { showToast } from './Toast';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * Runs a user action and reports a rejection in a toast: a refusal with its own message, any

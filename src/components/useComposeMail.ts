@@ -15,10 +15,10 @@ export const MAIL_FAILURE_MESSAGE = 'Your mail app didn’t open.';
 /** Returns a function that opens the mail composer or, without a mail account, offers to copy. */
 export function useComposeMail() {
   const services = useServices();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   return async (mailMessage: MailMessage, { message, label, text }: CopyOffer): Promise<void> => {
     if (await services.mail.isAvailable()) return services.mail.compose(mailMessage);
-    if (await confirm({ title: 'No mail account', message, confirmLabel: label })) {
+    if (await confirmAction({ title: 'No mail account', message, confirmLabel: label })) {
       await services.copyText(text);
       showToast('Copied');
     }

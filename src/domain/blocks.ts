@@ -68,6 +68,10 @@ export function roundToHalfBlock(blocks: number): number {
   return Math.round(blocks / BLOCK_STEP) * BLOCK_STEP;
 }
 
+export function floorToHalfBlock(blocks: number): number {
+  return Math.floor(blocks / BLOCK_STEP) * BLOCK_STEP;
+}
+
 /** The adjacent multiple of `BLOCK_STEP` in `direction`, within `BLOCK_RANGE`. */
 export function stepBlocks(blocks: number, direction: StepDirection): number {
   const stepCount = blocks / BLOCK_STEP;

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { createDefaultMeals, rebalanceBlocks, suggestMealBlocks } from './planBlocks';
 
-const halves = (min, max) =>
+const generateHalfBlocks = (min, max) =>
   fc.integer({ min: min * 2, max: max * 2 }).map((halfCount) => halfCount / 2);
 
 function expectValidSplit(shares, allotmentBlocks) {
@@ -12,7 +12,7 @@ function expectValidSplit(shares, allotmentBlocks) {
 
 test('the default plan sums to any allotment within bounds', () => {
   fc.assert(
-    fc.property(halves(8, 30), (allotmentBlocks) => {
+    fc.property(generateHalfBlocks(8, 30), (allotmentBlocks) => {
       expectValidSplit(
         createDefaultMeals(allotmentBlocks).map((meal) => meal.blocks),
         allotmentBlocks,
@@ -33,13 +33,13 @@ test.each([
 });
 
 test('a rebalance of 2 to 16 meals sums to any allotment within bounds', () => {
-  const plans = fc.array(fc.oneof(halves(0.5, 20), halves(0.5, 1)), {
+  const plans = fc.array(fc.oneof(generateHalfBlocks(0.5, 20), generateHalfBlocks(0.5, 1)), {
     minLength: 2,
     maxLength: 16,
     size: 'max',
   });
   fc.assert(
-    fc.property(plans, halves(8, 30), (mealBlocks, allotmentBlocks) => {
+    fc.property(plans, generateHalfBlocks(8, 30), (mealBlocks, allotmentBlocks) => {
       expectValidSplit(rebalanceBlocks(mealBlocks, allotmentBlocks), allotmentBlocks);
     }),
     { seed: 1, numRuns: 3000 },

@@ -1,4 +1,4 @@
-import { BLOCK_RANGE, BLOCK_STEP, formatBlocks } from './blocks';
+import { BLOCK_RANGE, floorToHalfBlock, formatBlocks } from './blocks';
 import { distributeBlocks } from './distributeBlocks';
 import type { MealFields } from './meal';
 import { clampNumber, formatCount, formatNumber, sumBy } from './numbers';
@@ -20,7 +20,7 @@ export function sumBlocks(items: { blocks: number }[]): number {
 
 /** Each share is rounded down to a half block; the first meal takes the remainder. */
 export function createDefaultMeals(allotmentBlocks: number): MealFields[] {
-  const share = Math.floor(allotmentBlocks / DEFAULT_MEALS.length / BLOCK_STEP) * BLOCK_STEP;
+  const share = floorToHalfBlock(allotmentBlocks / DEFAULT_MEALS.length);
   const remainder = allotmentBlocks - share * DEFAULT_MEALS.length;
   return DEFAULT_MEALS.map((meal, index) => ({
     ...meal,

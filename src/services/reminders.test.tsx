@@ -59,6 +59,17 @@ test('getPermission reads the status and does not prompt', async () => {
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('on Android, a permission that can still be requested is undetermined', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  });
+  expect(await createExpoReminders().getPermission()).toBe(
+    { android: 'undetermined', ios: 'denied' }[Platform.OS],
+  );
+});
+
 test('a reminder is shown while the app is in the foreground', async () => {
   createExpoReminders();
   const [handler] = Notifications.setNotificationHandler.mock.lastCall;

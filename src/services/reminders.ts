@@ -44,8 +44,12 @@ export function createExpoReminders(): Reminders {
   });
 
   return {
-    // `status` is read because Android can report `granted: true` while notifications are off.
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    async getPermission() {
+      // `status` is used because Android can report `granted: true` while notifications are off.
+      const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Before its first prompt, Android 13 and later report `denied`.
+      return !granted && canAskAgain && Platform.OS === 'android' ? 'undetermined' : status;
+    },
 
     async requestPermission() {
       // Android 13 and later show the prompt only after a channel exists.

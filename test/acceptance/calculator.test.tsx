@@ -2,22 +2,22 @@ import { screen } from '@testing-library/react-native';
 
 import { seedProfile } from '../../dev/scenarios/samplePlan';
 import { renderApp } from '../renderApp';
-import { choose, fill, openTab, press } from '../user';
+import { chooseOption, fillFields, openTab, pressButton } from '../user';
 
 async function openCalculator(options = {}) {
   const app = await renderApp({ tab: 'More', ...options });
-  await press('Block calculator');
+  await pressButton('Block calculator');
   return app;
 }
 
 test('acceptance 4: 80 kg, 20% body fat and factor 0.7 give an allotment of 14', async () => {
   await openCalculator();
-  await fill({ Weight: '80', 'Body fat': '20' });
-  await choose(/^Moderate/);
+  await fillFields({ Weight: '80', 'Body fat': '20' });
+  await chooseOption(/^Moderate/);
   expect(screen.getByLabelText('Lean mass: 64 kg · 141.1 lb')).toBeOnTheScreen();
   expect(screen.getByLabelText('Daily protein: 98.8 g')).toBeOnTheScreen();
 
-  await press('Apply');
+  await pressButton('Apply');
   await openTab('Plan');
 
   expect(screen.getByLabelText('Daily allotment: 14')).toBeOnTheScreen();
@@ -28,51 +28,51 @@ test.each([
   ['Male', 14],
 ])('%s without body fat gets the default of %d blocks', async (sex, blocks) => {
   await openCalculator();
-  await choose(sex);
-  await press('Apply');
+  await chooseOption(sex);
+  await pressButton('Apply');
   expect(screen.getByText(`${blocks} blocks a day`)).toBeOnTheScreen();
 });
 
 test('a custom allotment accepts a decimal comma', async () => {
   await openCalculator();
-  await choose('Set my own');
-  await fill({ 'Daily allotment': '16,5' });
-  await press('Apply');
+  await chooseOption('Set my own');
+  await fillFields({ 'Daily allotment': '16,5' });
+  await pressButton('Apply');
   expect(screen.getByText('16.5 blocks a day')).toBeOnTheScreen();
 });
 
 test('an invalid field shows its range, stores nothing and keeps the other fields', async () => {
   const app = await openCalculator();
-  await fill({ Weight: '82,5', 'Body fat': '1e3' });
-  await press('Apply');
+  await fillFields({ Weight: '82,5', 'Body fat': '1e3' });
+  await pressButton('Apply');
 
   expect(screen.getByText('Enter between 3 and 60%.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('82,5');
-  expect(await app.query('SELECT * FROM profile')).toEqual([]);
+  expect(await app.queryRows('SELECT * FROM profile')).toEqual([]);
 });
 
 test('151 lb is unchanged after an untouched save in kg', async () => {
   await openCalculator();
-  await press('kg, switch to lb');
-  await fill({ Weight: '151', 'Body fat': '20' });
-  await press('Apply', 'Block calculator', 'lb, switch to kg');
+  await pressButton('kg, switch to lb');
+  await fillFields({ Weight: '151', 'Body fat': '20' });
+  await pressButton('Apply', 'Block calculator', 'lb, switch to kg');
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('68.5');
 
-  await press('Apply', 'Block calculator', 'kg, switch to lb');
+  await pressButton('Apply', 'Block calculator', 'kg, switch to lb');
 
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('151');
 });
 
 test('three untouched saves change no stored value', async () => {
   const app = await renderApp({ tab: 'More', seed: seedProfile });
-  const expectedRows = await app.query('SELECT * FROM profile, allotments');
-  for (let count = 0; count < 3; count++) await press('Block calculator', 'Apply');
-  expect(await app.query('SELECT * FROM profile, allotments')).toEqual(expectedRows);
+  const expectedRows = await app.queryRows('SELECT * FROM profile, allotments');
+  for (let count = 0; count < 3; count++) await pressButton('Block calculator', 'Apply');
+  expect(await app.queryRows('SELECT * FROM profile, allotments')).toEqual(expectedRows);
 });
 
 test('leaving with edits asks first and can keep them', async () => {
   await openCalculator();
-  await fill({ Weight: '80' });
-  await press('Back', 'Keep editing');
+  await fillFields({ Weight: '80' });
+  await pressButton('Back', 'Keep editing');
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('80');
 });

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { getButton } from '../queries';
 import { renderApp } from '../renderApp';
 import { createPlanSeed, LUNCH } from '../seeds';
-import { fill, press } from '../user';
+import { fillFields, pressButton } from '../user';
 
 const SAVE_FAILURE = 'That didn’t save, and nothing was changed.';
 
@@ -15,24 +15,24 @@ function allowBoundaryErrors() {
 
 test('a multi-row action that fails part-way is rolled back, and Retry completes it', async () => {
   const app = await renderApp({ tab: 'Log', seed: createPlanSeed(LUNCH) });
-  await app.query(`CREATE TRIGGER fail_third_row BEFORE INSERT ON log_entries
+  await app.queryRows(`CREATE TRIGGER fail_third_row BEFORE INSERT ON log_entries
     WHEN (SELECT count(*) FROM log_entries) = 2 BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
-  await press(/^Log this meal/);
+  await pressButton(/^Log this meal/);
   expect(screen.getByText(SAVE_FAILURE)).toBeOnTheScreen();
-  expect(await app.query('SELECT count(*) FROM log_entries')).toEqual([[0]]);
+  expect(await app.queryRows('SELECT count(*) FROM log_entries')).toEqual([[0]]);
 
-  await app.query('DROP TRIGGER fail_third_row');
-  await press('Retry');
+  await app.queryRows('DROP TRIGGER fail_third_row');
+  await pressButton('Retry');
 
-  expect(await app.query('SELECT count(*) FROM log_entries')).toEqual([[4]]);
+  expect(await app.queryRows('SELECT count(*) FROM log_entries')).toEqual([[4]]);
 });
 
 test('a failed save keeps the form open with its text', async () => {
   const app = await renderApp({ tab: 'Plan' });
   app.device.failingSql = /^insert/;
-  await press('New meal');
-  await fill({ Name: 'Brunch' });
-  await press('Save meal');
+  await pressButton('New meal');
+  await fillFields({ Name: 'Brunch' });
+  await pressButton('Save meal');
   expect(screen.getByText(SAVE_FAILURE)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Brunch');
 });
@@ -43,7 +43,7 @@ test('a failed read offers Retry', async () => {
     configure: ({ device }) => (device.failingSql = /from "meals"/),
   });
   app.device.failingSql = null;
-  await press('Retry');
+  await pressButton('Retry');
   expect(screen.getByText('No meals yet')).toBeOnTheScreen();
 });
 
@@ -59,7 +59,7 @@ test('a failed catalog import shows a message, and Retry opens the same data', a
   expect(screen.getByText('Cairn ran into a problem')).toBeOnTheScreen();
 
   app.device.failingSql = null;
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(screen.getByText('8,790 foods, all offline')).toBeOnTheScreen();
 });

@@ -3,10 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { getButton, listNames } from '../queries';
 import { renderApp } from '../renderApp';
 import { createPlanSeed, LUNCH, seedTestFood } from '../seeds';
-import { choose, enterAmount, fill, openFood, openTab, press, tap } from '../user';
+import {
+  chooseOption,
+  enterAmount,
+  fillFields,
+  openFood,
+  openTab,
+  pressButton,
+  tapElement,
+} from '../user';
 
 const listRows = () => listNames('button').filter((name) => name.endsWith(' block'));
-const chooseChip = (name) => choose(name, 'checkbox');
+const chooseChip = (name) => chooseOption(name, 'checkbox');
 
 describe('list', () => {
   test('acceptance 2: Paleo and Favorable leave only favorable Paleo carbs', async () => {
@@ -20,13 +28,13 @@ describe('list', () => {
 
   test('a search shows the grams per block of the plain food first', async () => {
     await renderApp();
-    await fill({ 'Search foods': 'breast chicken' });
+    await fillFields({ 'Search foods': 'breast chicken' });
     expect(listRows()[0]).toBe('Chicken breast Paleo skinless, roasted 23 g protein block');
   });
 
   test('a corrected typo is shown', async () => {
     await renderApp();
-    await fill({ 'Search foods': 'brocoli' });
+    await fillFields({ 'Search foods': 'brocoli' });
     expect(screen.getByText('Showing results for “broccoli”')).toBeOnTheScreen();
   });
 
@@ -48,14 +56,14 @@ describe('list', () => {
   test('filters persist across launches', async () => {
     const app = await renderApp();
     await chooseChip('Fat');
-    await app.relaunch();
+    await app.relaunchApp();
     expect(screen.getByRole('checkbox', { name: 'Fat' })).toBeChecked();
   });
 
   test('a favorite is listed first', async () => {
     await renderApp();
     await openFood('Walnuts');
-    await press('Add to favorites', 'Back', 'Clear search');
+    await pressButton('Add to favorites', 'Back', 'Clear search');
     expect(listRows()[0]).toMatch(/^Walnuts/);
   });
 });
@@ -68,7 +76,7 @@ describe('detail', () => {
 
   test('acceptance 3: 2 blocks of a food with 20 g protein per 100 g are 70 g', async () => {
     await openTestFood();
-    await tap(getButton('Increase blocks'), 2);
+    await tapElement(getButton('Increase blocks'), 2);
     expect(getButton('Amount: 70 g')).toBeOnTheScreen();
   });
 
@@ -84,7 +92,7 @@ describe('detail', () => {
 
   test('switching the unit converts the amount', async () => {
     await openTestFood();
-    await choose('oz');
+    await chooseOption('oz');
     expect(getButton('Amount: 1.2 oz')).toBeOnTheScreen();
   });
 
@@ -111,36 +119,54 @@ describe('detail', () => {
 describe('custom foods', () => {
   test('a saved food gets the category suggested by its macros', async () => {
     await renderApp();
-    await press('New food');
-    await fill({ Name: 'Nut bar', Protein: '10', Carbs: '20', Fat: '50' });
-    await press('Save food');
+    await pressButton('New food');
+    await fillFields({ Name: 'Nut bar', Protein: '10', Carbs: '20', Fat: '50' });
+    await pressButton('Save food');
     expect(screen.getByText('1 fat block is')).toBeOnTheScreen();
+  });
+
+  test('a suggested category follows edited macros', async () => {
+    await renderApp({ seed: seedTestFood });
+    await openFood('Test jerky');
+    await pressButton('Edit food');
+    await fillFields({ Protein: '0', Fat: '60' });
+    await pressButton('Save food');
+    expect(screen.getByText('1 fat block is')).toBeOnTheScreen();
+  });
+
+  test('a category whose macro the food lacks is refused', async () => {
+    await renderApp();
+    await pressButton('New food');
+    await fillFields({ Name: 'Bar', Fat: '60' });
+    await chooseOption('Protein');
+    await pressButton('Save food');
+    expect(screen.getByText(/too little protein to make a block/)).toBeOnTheScreen();
   });
 
   test('macros that exceed 100 g together are refused', async () => {
     await renderApp();
-    await press('New food');
-    await fill({ Name: 'Bar', Protein: '60', Fat: '50' });
-    await press('Save food');
+    await pressButton('New food');
+    await fillFields({ Name: 'Bar', Protein: '60', Fat: '50' });
+    await pressButton('Save food');
     expect(screen.getByText('The three add up to 110 g. The most is 100 g.')).toBeOnTheScreen();
   });
 
   test('three untouched saves change no stored value', async () => {
     const app = await renderApp({ seed: seedTestFood });
-    const readRows = () => app.query("SELECT * FROM foods WHERE source = 'custom'");
+    const readRows = () => app.queryRows("SELECT * FROM foods WHERE source = 'custom'");
     const expectedRows = await readRows();
     await openFood('Test jerky');
-    for (let count = 0; count < 3; count++) await press('Edit food', 'Save food');
+    for (let count = 0; count < 3; count++) await pressButton('Edit food', 'Save food');
     expect(await readRows()).toEqual(expectedRows);
   });
 
   test('deleting a planned food names the meal first', async () => {
     await renderApp({ seed: createPlanSeed({ ...LUNCH, foods: {} }) });
     await openFood('Test jerky');
-    await press('Add to meal', /^Lunch/, 'Edit food', 'Delete food');
+    await pressButton('Add to meal', /^Lunch/, 'Edit food', 'Delete food');
     expect(screen.getByText(/It will be removed from Lunch\./)).toBeOnTheScreen();
 
-    await press('Delete');
+    await pressButton('Delete');
     await openTab('Plan');
 
     expect(screen.getByText('No foods yet')).toBeOnTheScreen();

@@ -4,21 +4,21 @@ import { getButton } from '../queries';
 import { renderApp, resumeApp } from '../renderApp';
 import { createPlanSeed, LUNCH } from '../seeds';
 import { setTimeZone, TIME_ZONES } from '../timeZone';
-import { choose, fill, openFood, openTab, pick, press } from '../user';
+import { chooseOption, fillFields, openFood, openTab, pickValue, pressButton } from '../user';
 
 const renderLog = (meals = [], now?) =>
   renderApp({ tab: 'Log', seed: createPlanSeed(...meals), now });
 
 async function openNewEntry() {
-  await press('Add');
+  await pressButton('Add');
   await openFood('Test jerky');
 }
 
 async function logTestFood(amount, unit = 'g') {
   await openNewEntry();
-  await choose(unit);
-  await fill({ Amount: amount });
-  await press('Add to log');
+  await chooseOption(unit);
+  await fillFields({ Amount: amount });
+  await pressButton('Add to log');
 }
 
 describe('entries', () => {
@@ -37,19 +37,19 @@ describe('entries', () => {
 
   test('4 oz stores 113.4 g and 3.24 blocks, before and after untouched edits', async () => {
     const app = await renderLog();
-    const readRows = () => app.query('SELECT amount, unit, grams, blocks FROM log_entries');
+    const readRows = () => app.queryRows('SELECT amount, unit, grams, blocks FROM log_entries');
     await logTestFood('4', 'oz');
     expect(await readRows()).toEqual([[4, 'oz', 113.4, 3.24]]);
-    for (let count = 0; count < 3; count++) await press(/^Test jerky/, 'Save entry');
+    for (let count = 0; count < 3; count++) await pressButton(/^Test jerky/, 'Save entry');
     expect(await readRows()).toEqual([[4, 'oz', 113.4, 3.24]]);
   });
 
   test('an untouched edit keeps the unrounded amount of a planned food', async () => {
     const app = await renderLog([LUNCH]);
-    await press(/^Log this meal/);
-    const expectedRows = await app.query('SELECT * FROM log_entries');
-    await press(/^Broccoli/, 'Save entry');
-    expect(await app.query('SELECT * FROM log_entries')).toEqual(expectedRows);
+    await pressButton(/^Log this meal/);
+    const expectedRows = await app.queryRows('SELECT * FROM log_entries');
+    await pressButton(/^Broccoli/, 'Save entry');
+    expect(await app.queryRows('SELECT * FROM log_entries')).toEqual(expectedRows);
   });
 
   test.each(['0', '', '-5', 'abc', '10001'])(
@@ -58,7 +58,7 @@ describe('entries', () => {
       const app = await renderLog();
       await logTestFood(amount);
       expect(screen.getByText('Enter between 0.01 and 10000 g.')).toBeOnTheScreen();
-      expect(await app.query('SELECT * FROM log_entries')).toEqual([]);
+      expect(await app.queryRows('SELECT * FROM log_entries')).toEqual([]);
     },
   );
 
@@ -71,40 +71,40 @@ describe('entries', () => {
   test('pick mode starts with recent foods and their last amount', async () => {
     await renderLog();
     await logTestFood('4', 'oz');
-    await press('Add', /4 oz last time$/);
+    await pressButton('Add', /4 oz last time$/);
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('4');
   });
 
   test('"Log it" on Food detail logs the amount shown', async () => {
     await renderApp();
     await openFood('Chicken breast');
-    await press('Log it', 'Add to log', 'Back');
+    await pressButton('Log it', 'Add to log', 'Back');
     await openTab('Log');
     expect(getButton('Chicken breast 23 g 1 block')).toBeOnTheScreen();
   });
 
   test('a food without blocks can be logged', async () => {
     await renderLog();
-    await press('Add');
+    await pressButton('Add');
     await openFood('Water');
-    await press('Add to log');
+    await pressButton('Add to log');
     expect(getButton('Water 100 g No blocks')).toBeOnTheScreen();
   });
 
   test('a deleted entry is restored by Undo', async () => {
     await renderLog();
     await logTestFood('70');
-    await press(/^Test jerky/, 'Delete entry');
+    await pressButton(/^Test jerky/, 'Delete entry');
     expect(screen.getByText('Nothing logged today.')).toBeOnTheScreen();
-    await press('Undo');
+    await pressButton('Undo');
     expect(getButton('Test jerky 70 g 2 blocks')).toBeOnTheScreen();
   });
 
   test('a planned meal is logged in one tap, with Undo', async () => {
     await renderLog([LUNCH]);
-    await press(/^Log this meal/);
+    await pressButton(/^Log this meal/);
     expect(screen.getByLabelText(/^Carbs: 3 of 14/)).toBeOnTheScreen();
-    await press('Undo');
+    await pressButton('Undo');
     expect(screen.getByText('Nothing logged today.')).toBeOnTheScreen();
   });
 });
@@ -115,25 +115,25 @@ describe('history', () => {
     await logTestFood('70');
     await openTab('Foods');
     await openFood('Test jerky');
-    await press('Edit food', 'Delete food', 'Delete');
+    await pressButton('Edit food', 'Delete food', 'Delete');
     await openTab('Log');
 
-    await press('Test jerky (removed food) 70 g 2 blocks');
-    await fill({ Amount: '105' });
-    await press('Save entry');
+    await pressButton('Test jerky (removed food) 70 g 2 blocks');
+    await fillFields({ Amount: '105' });
+    await pressButton('Save entry');
 
     expect(getButton('Test jerky (removed food) 105 g 3 blocks')).toBeOnTheScreen();
   });
 
   test('deleting a meal keeps its past entries, note and totals', async () => {
     await renderLog([LUNCH]);
-    await choose(/^Saturday 9/);
-    await press(/^Log this meal/, 'Lunch note');
-    await fill({ Note: 'Too salty' });
-    await press('Save note');
+    await chooseOption(/^Saturday 9/);
+    await pressButton(/^Log this meal/, 'Lunch note');
+    await fillFields({ Note: 'Too salty' });
+    await pressButton('Save note');
 
     await openTab('Plan');
-    await press(/^Lunch in/, 'Delete');
+    await pressButton(/^Lunch in/, 'Delete');
     await openTab('Log');
 
     expect(screen.getByRole('heading', { name: /^Lunch\s13:00/ })).toBeOnTheScreen();
@@ -150,15 +150,15 @@ describe.each(TIME_ZONES)('dates in %s', (timeZone) => {
     await resumeApp(new Date(2027, 0, 11, 7, 0));
     await logTestFood('70');
     expect(screen.getByText('Today, 11 January')).toBeOnTheScreen();
-    expect(await app.query('SELECT date FROM log_entries')).toEqual([['2027-01-11']]);
+    expect(await app.queryRows('SELECT date FROM log_entries')).toEqual([['2027-01-11']]);
   });
 
   test('an entry added to yesterday is dated yesterday, and Log stays there', async () => {
     const app = await renderLog([], new Date(2027, 0, 10, 0, 10));
-    await pick('Choose a date', '2027-01-09');
+    await pickValue('Choose a date', '2027-01-09');
     await logTestFood('70');
     expect(screen.getByText('Saturday 9 January')).toBeOnTheScreen();
-    expect(await app.query('SELECT date FROM log_entries')).toEqual([['2027-01-09']]);
+    expect(await app.queryRows('SELECT date FROM log_entries')).toEqual([['2027-01-09']]);
   });
 
   test('yesterday keeps the allotment that was in force', async () => {
@@ -166,14 +166,14 @@ describe.each(TIME_ZONES)('dates in %s', (timeZone) => {
     await logTestFood('490');
     await resumeApp(new Date(2027, 0, 10, 0, 10));
     await openTab('More');
-    await press('Block calculator');
-    await choose('Set my own');
-    await fill({ 'Daily allotment': '12' });
-    await press('Apply');
+    await pressButton('Block calculator');
+    await chooseOption('Set my own');
+    await fillFields({ 'Daily allotment': '12' });
+    await pressButton('Apply');
     await openTab('Log');
     expect(screen.getByLabelText(/^Protein: 0 of 12/)).toBeOnTheScreen();
 
-    await choose(/^Saturday 9/);
+    await chooseOption(/^Saturday 9/);
 
     expect(screen.getByLabelText(/^Protein: 14 of 14/)).toBeOnTheScreen();
   });

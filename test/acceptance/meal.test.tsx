@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { getButton } from '../queries';
 import { renderApp } from '../renderApp';
 import { createPlanSeed, LUNCH } from '../seeds';
-import { fill, openTab, press, tap } from '../user';
+import { fillFields, openTab, pressButton, tapElement } from '../user';
 
 const PLANNED_BLOCKS_SQL = 'SELECT blocks FROM planned_foods ORDER BY sort_key';
 
 async function openLunch(changes = {}) {
   const app = await renderApp({ tab: 'Plan', seed: createPlanSeed({ ...LUNCH, ...changes }) });
-  await press(/^Lunch in/);
+  await pressButton(/^Lunch in/);
   return app;
 }
 
@@ -26,17 +26,22 @@ test('a planned food shows a household amount and grams', async () => {
 
 test('adding the missing blocks presets the macro filter and the block count', async () => {
   await openLunch({ foods: { chickenBreast: 1 } });
-  await press('Add 3 protein blocks');
+  await pressButton('Add 3 protein blocks');
   expect(screen.getByRole('checkbox', { name: 'Protein' })).toBeChecked();
 
-  await press(/^Egg /, 'Add to Lunch');
+  await pressButton(/^Egg /, 'Add to Lunch');
 
   expect(screen.getByLabelText('Protein: 4 of 4')).toBeOnTheScreen();
 });
 
+test('the missing blocks are rounded down, so that adding them never exceeds the meal', async () => {
+  await openLunch({ foods: { chickenBreast: 2.7 } });
+  expect(getButton('Add 1 protein block')).toBeOnTheScreen();
+});
+
 test('pick mode leaves the filters of the Foods tab unchanged', async () => {
   await openLunch();
-  await press('Add 1 carb block', 'Back', 'Back');
+  await pressButton('Add 1 carb block', 'Back', 'Back');
   await openTab('Foods');
   expect(screen.getByRole('checkbox', { name: 'All' })).toBeChecked();
 });
@@ -49,46 +54,46 @@ test('a mixed food has its own section and counts toward each macro', async () =
 
 test('after a change of the block count, one action scales the foods', async () => {
   const app = await openLunch();
-  await tap(getButton('Increase meal blocks'), 4);
-  await press('Scale foods');
-  expect(await app.query(PLANNED_BLOCKS_SQL)).toEqual([[6], [2], [4], [6]]);
+  await tapElement(getButton('Increase meal blocks'), 4);
+  await pressButton('Scale foods');
+  expect(await app.queryRows(PLANNED_BLOCKS_SQL)).toEqual([[6], [2], [4], [6]]);
 });
 
 test('a removed food is restored by Undo', async () => {
   await openLunch();
-  await press(/^Avocado/, 'Remove from meal');
+  await pressButton(/^Avocado/, 'Remove from meal');
   expect(screen.getByLabelText('Fat: 0 of 4')).toBeOnTheScreen();
-  await press('Undo');
+  await pressButton('Undo');
   expect(screen.getByLabelText('Fat: 4 of 4')).toBeOnTheScreen();
 });
 
 test('the note for today is stored apart from the notes of the plan', async () => {
   const app = await openLunch({ notes: 'Standing note' });
-  await press('Add a note for today');
-  await fill({ Note: 'Ate late' });
-  await press('Save note');
-  expect(await app.query('SELECT date, text, notes FROM meal_notes, meals')).toEqual([
+  await pressButton('Add a note for today');
+  await fillFields({ Note: 'Ate late' });
+  await pressButton('Save note');
+  expect(await app.queryRows('SELECT date, text, notes FROM meal_notes, meals')).toEqual([
     ['2027-01-10', 'Ate late', 'Standing note'],
   ]);
 });
 
 test('a duplicate has the same foods', async () => {
   await openLunch();
-  await press('Duplicate', 'Save meal', 'Back');
+  await pressButton('Duplicate', 'Save meal', 'Back');
   expect(screen.getAllByText('Chicken breast, Broccoli, Sweet potato, Avocado')).toHaveLength(2);
 });
 
 test('Undo restores a deleted meal with its foods', async () => {
   const app = await openLunch();
-  await press('Delete');
+  await pressButton('Delete');
   expect(screen.getByText('No meals yet')).toBeOnTheScreen();
-  await press('Undo');
-  expect(await app.query(PLANNED_BLOCKS_SQL)).toEqual([[4], [1], [2], [4]]);
+  await pressButton('Undo');
+  expect(await app.queryRows(PLANNED_BLOCKS_SQL)).toEqual([[4], [1], [2], [4]]);
 });
 
 test('a double tap on "Log this meal" logs each food once', async () => {
   const app = await openLunch();
-  await tap(getButton('Log this meal'), 2);
-  expect(await app.query('SELECT count(*) FROM log_entries')).toEqual([[4]]);
+  await tapElement(getButton('Log this meal'), 2);
+  expect(await app.queryRows('SELECT count(*) FROM log_entries')).toEqual([[4]]);
   expect(getButton('Logged today')).toBeDisabled();
 });

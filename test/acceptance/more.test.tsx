@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { seedProfile } from '../../dev/scenarios/samplePlan';
 import { getButton } from '../queries';
 import { renderApp, resumeApp } from '../renderApp';
-import { choose, openFood, press } from '../user';
+import { chooseOption, openFood, pressButton } from '../user';
 
 const renderWithPermission = (permission) =>
   renderApp({
@@ -13,14 +13,14 @@ const renderWithPermission = (permission) =>
 
 test('the unit setting changes the display and not the stored weight', async () => {
   const app = await renderApp({ tab: 'More', seed: seedProfile });
-  await choose('lb');
+  await chooseOption('lb');
   expect(screen.getByText('176.4 lb · 20% body fat · Moderate')).toBeOnTheScreen();
-  expect(await app.query('SELECT weight_kg FROM profile')).toEqual([[80]]);
+  expect(await app.queryRows('SELECT weight_kg FROM profile')).toEqual([[80]]);
 });
 
 test('a denied permission leads to the system settings', async () => {
   const { services } = await renderWithPermission('denied');
-  await press('Notifications Off in Settings');
+  await pressButton('Notifications Off in Settings');
   expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
@@ -33,7 +33,7 @@ test('the permission status refreshes on resume', async () => {
 
 test('"Contact support" opens the composer with the address and the version', async () => {
   const { services } = await renderApp({ tab: 'More' });
-  await press('Contact support');
+  await pressButton('Contact support');
   expect(services.mail.compose).toHaveBeenCalledWith(
     expect.objectContaining({ recipients: ['help@example.com'], subject: 'Cairn 1.2.3 support' }),
   );
@@ -44,19 +44,19 @@ test('without a mail account the support address can be copied', async () => {
     tab: 'More',
     configure: ({ device }) => (device.hasMailAccount = false),
   });
-  await press('Contact support', 'Copy address');
+  await pressButton('Contact support', 'Copy address');
   expect(services.copyText).toHaveBeenCalledWith('help@example.com');
 });
 
 test('the basics open from Food detail', async () => {
   await renderApp();
   await openFood('Egg');
-  await press('Paleo and Zone basics');
+  await pressButton('Paleo and Zone basics');
   expect(screen.getByText(/not medical advice/)).toBeOnTheScreen();
 });
 
 test('the basics open from the calculator', async () => {
   await renderApp({ tab: 'More' });
-  await press('Block calculator', 'Paleo and Zone basics');
+  await pressButton('Block calculator', 'Paleo and Zone basics');
   expect(screen.getByText('What is a block?')).toBeOnTheScreen();
 });

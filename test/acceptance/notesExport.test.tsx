@@ -5,19 +5,19 @@ import { saveNote } from '../../src/features/notes/noteRepository';
 import { getButton } from '../queries';
 import { renderApp } from '../renderApp';
 import { createPlanSeed, LUNCH } from '../seeds';
-import { choose, fill, openTab, pick, press } from '../user';
+import { chooseOption, fillFields, openTab, pickValue, pressButton } from '../user';
 
 const BREAKFAST = { name: 'Breakfast', hour: 7, blocks: 3, notes: 'Prep the night before' };
 
 async function writeNote(mealName, text) {
-  await press(`${mealName} note`);
-  await fill({ Note: text });
-  await press('Save note');
+  await pressButton(`${mealName} note`);
+  await fillFields({ Note: text });
+  await pressButton('Save note');
 }
 
 async function openExport() {
   await openTab('More');
-  await press('Export meal notes');
+  await pressButton('Export meal notes');
 }
 
 const getSentMessage = (app) => app.services.mail.compose.mock.lastCall[0];
@@ -26,11 +26,11 @@ test('acceptance 11: the composer gets the notes of both days in time order', as
   const app = await renderApp({ tab: 'Log', seed: createPlanSeed(BREAKFAST, LUNCH) });
   await writeNote('Lunch', 'Sunday lunch');
   await writeNote('Breakfast', 'Sunday breakfast');
-  await choose(/^Saturday 9/);
+  await chooseOption(/^Saturday 9/);
   await writeNote('Lunch', 'Saturday lunch');
 
   await openExport();
-  await press('Email notes');
+  await pressButton('Email notes');
 
   expect(getSentMessage(app).body.split('\n\n')).toEqual([
     'Cairn meal notes, 4 Jan 2027 to 10 Jan 2027',
@@ -53,7 +53,7 @@ test('emoji, quotes, line breaks and markup are shown and exported unchanged', a
   expect(screen.getByText(text)).toBeOnTheScreen();
 
   await openExport();
-  await press('Email notes');
+  await pressButton('Email notes');
 
   expect(getSentMessage(app).body).toContain(`13:00 ${name}\n${text}`);
 });
@@ -67,7 +67,7 @@ test('a range without notes says so', async () => {
 test('an inverted range is refused', async () => {
   await renderApp();
   await openExport();
-  await pick('To: Today', '2027-01-01');
+  await pickValue('To: Today', '2027-01-01');
   expect(screen.getByText(/“From” is after “To”/)).toBeOnTheScreen();
   expect(getButton('Email notes')).toBeDisabled();
 });
@@ -77,7 +77,7 @@ test('without a mail account the text can be copied', async () => {
     configure: ({ device }) => (device.hasMailAccount = false),
   });
   await openExport();
-  await press('Email notes', 'Copy text');
+  await pressButton('Email notes', 'Copy text');
   expect(services.copyText).toHaveBeenCalledWith(expect.stringMatching(/^Cairn meal notes/));
 });
 
@@ -95,10 +95,10 @@ test('a year of the longest notes is attached whole, and the screen says so', as
     },
   });
   await openExport();
-  await choose('1 year');
+  await chooseOption('1 year');
   expect(screen.getByText(/attached text file/)).toBeOnTheScreen();
 
-  await press('Email notes');
+  await pressButton('Email notes');
 
   expect(getSentMessage(app).attachment.text.match(/#/g)).toHaveLength(730_000);
 });

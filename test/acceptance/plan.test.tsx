@@ -3,13 +3,21 @@ import { screen } from '@testing-library/react-native';
 import { getButton } from '../queries';
 import { renderApp, resumeApp } from '../renderApp';
 import { createMeals, createPlanSeed, LUNCH } from '../seeds';
-import { advanceTime, choose, fill, openTab, pick, press, tap } from '../user';
+import {
+  advanceTime,
+  chooseOption,
+  fillFields,
+  openTab,
+  pickValue,
+  pressButton,
+  tapElement,
+} from '../user';
 
 const BREAKFAST = { name: 'Breakfast', hour: 7, blocks: 4 };
 const MEALS_SQL = 'SELECT name, time_minutes, blocks FROM meals ORDER BY time_minutes, sort_key';
 
 const renderPlan = (...meals) => renderApp({ tab: 'Plan', seed: createPlanSeed(...meals) });
-const readBlocks = async (app) => (await app.query(MEALS_SQL)).map(([, , blocks]) => blocks);
+const readBlocks = async (app) => (await app.queryRows(MEALS_SQL)).map(([, , blocks]) => blocks);
 const listTimeLabels = () =>
   screen.getAllByLabelText(/ time: /).map((button) => button.props.accessibilityLabel);
 
@@ -20,14 +28,14 @@ describe('first use', () => {
     await openTab('Log');
     expect(screen.getByText('Nothing logged today.')).toBeOnTheScreen();
     expect(
-      await app.query('SELECT (SELECT count(*) FROM meals), count(*) FROM log_entries'),
+      await app.queryRows('SELECT (SELECT count(*) FROM meals), count(*) FROM log_entries'),
     ).toEqual([[0, 0]]);
   });
 
   test('acceptance 5: the default plan splits 14 into 4, 2.5, 2.5, 2.5 and 2.5', async () => {
     const app = await renderPlan();
-    await press('Create 5-meal default');
-    expect(await app.query(MEALS_SQL)).toEqual([
+    await pressButton('Create 5-meal default');
+    expect(await app.queryRows(MEALS_SQL)).toEqual([
       ['Breakfast', 420, 4],
       ['Morning snack', 600, 2.5],
       ['Lunch', 780, 2.5],
@@ -39,33 +47,33 @@ describe('first use', () => {
 
   test('without an allotment, the default plan first offers one', async () => {
     const app = await renderApp({ tab: 'Plan' });
-    await press('Create 5-meal default', /^11 blocks/);
+    await pressButton('Create 5-meal default', /^11 blocks/);
     expect(await readBlocks(app)).toEqual([3, 2, 2, 2, 2]);
   });
 
   test('a double tap on "Create 5-meal default" creates one plan', async () => {
     const app = await renderPlan();
-    await tap(getButton('Create 5-meal default'), 2);
-    expect(await app.query(MEALS_SQL)).toHaveLength(5);
+    await tapElement(getButton('Create 5-meal default'), 2);
+    expect(await app.queryRows(MEALS_SQL)).toHaveLength(5);
   });
 });
 
 describe('meal form', () => {
   test('a new meal defaults to the largest gap and at most 5 of the remaining blocks', async () => {
     const app = await renderPlan(BREAKFAST, LUNCH);
-    await press('New meal');
-    await choose('Snack');
+    await pressButton('New meal');
+    await chooseOption('Snack');
     expect(screen.getByText('That makes 13 of 14. 1 block still to place.')).toBeOnTheScreen();
-    await press('Save meal');
-    expect(await app.query(MEALS_SQL)).toContainEqual(['Snack', 600, 5]);
+    await pressButton('Save meal');
+    expect(await app.queryRows(MEALS_SQL)).toContainEqual(['Snack', 600, 5]);
   });
 
   test('a double tap on Save creates one meal', async () => {
     const app = await renderPlan();
-    await press('New meal');
-    await choose('Lunch');
-    await tap(getButton('Save meal'), 2);
-    expect(await app.query(MEALS_SQL)).toHaveLength(1);
+    await pressButton('New meal');
+    await chooseOption('Lunch');
+    await tapElement(getButton('Save meal'), 2);
+    expect(await app.queryRows(MEALS_SQL)).toHaveLength(1);
   });
 
   test.each([
@@ -76,9 +84,9 @@ describe('meal form', () => {
     'an invalid %s field keeps its text and shows the limit (%#)',
     async (label, text, message) => {
       await renderPlan();
-      await press('New meal');
-      await fill({ Name: 'Lunch', [label]: text });
-      await press('Save meal');
+      await pressButton('New meal');
+      await fillFields({ Name: 'Lunch', [label]: text });
+      await pressButton('Save meal');
       expect(screen.getByText(message)).toBeOnTheScreen();
       expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
     },
@@ -86,23 +94,23 @@ describe('meal form', () => {
 
   test('three untouched saves change no stored value', async () => {
     const app = await renderPlan({ ...LUNCH, notes: ' two\nlines ' });
-    const expectedRows = await app.query('SELECT * FROM meals');
-    await press(/two lines$/);
-    for (let count = 0; count < 3; count++) await press('Edit meal', 'Save meal');
-    expect(await app.query('SELECT * FROM meals')).toEqual(expectedRows);
+    const expectedRows = await app.queryRows('SELECT * FROM meals');
+    await pressButton(/two lines$/);
+    for (let count = 0; count < 3; count++) await pressButton('Edit meal', 'Save meal');
+    expect(await app.queryRows('SELECT * FROM meals')).toEqual(expectedRows);
   });
 
   test('closing with edits asks first', async () => {
     await renderPlan();
-    await press('New meal');
-    await fill({ Name: 'Brunch' });
-    await press('Cancel', 'Keep editing');
+    await pressButton('New meal');
+    await fillFields({ Name: 'Brunch' });
+    await pressButton('Cancel', 'Keep editing');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Brunch');
   });
 
   test('a seventeenth meal is refused with a message', async () => {
     await renderPlan(...createMeals(...Array(16).fill(0.5)));
-    await press('New meal');
+    await pressButton('New meal');
     expect(
       screen.getByText('A plan holds up to 16 meals. Delete one to add another.'),
     ).toBeOnTheScreen();
@@ -112,7 +120,7 @@ describe('meal form', () => {
 describe('shaping the day', () => {
   test('ten quick taps on a stepper are ten steps', async () => {
     await renderPlan(BREAKFAST);
-    await tap(getButton('Increase Breakfast blocks'), 10);
+    await tapElement(getButton('Increase Breakfast blocks'), 10);
     expect(screen.getByLabelText('Remaining: 5')).toBeOnTheScreen();
   });
 
@@ -123,13 +131,13 @@ describe('shaping the day', () => {
 
   test('a changed time moves the card', async () => {
     await renderPlan(BREAKFAST, LUNCH);
-    await pick('Breakfast time: 07:00', '14:30');
+    await pickValue('Breakfast time: 07:00', '14:30');
     expect(listTimeLabels()).toEqual(['Lunch time: 13:00', 'Breakfast time: 14:30']);
   });
 
   test('equal times keep the order of creation', async () => {
     await renderPlan(LUNCH, BREAKFAST);
-    await pick('Breakfast time: 07:00', '13:00');
+    await pickValue('Breakfast time: 07:00', '13:00');
     expect(listTimeLabels()).toEqual(['Lunch time: 13:00', 'Breakfast time: 13:00']);
   });
 
@@ -144,40 +152,40 @@ describe('shaping the day', () => {
 
   test('Rebalance scales the meals, and Undo restores them', async () => {
     const app = await renderPlan(...createMeals(4, 1, 4, 1, 3));
-    await press('Rebalance');
+    await pressButton('Rebalance');
     expect(await readBlocks(app)).toEqual([4.5, 1, 4.5, 1, 3]);
-    await press('Undo');
+    await pressButton('Undo');
     expect(await readBlocks(app)).toEqual([4, 1, 4, 1, 3]);
   });
 
   test('a new allotment does not change the meals', async () => {
     const app = await renderPlan(...createMeals(7, 7));
-    await press('Plan options', /^Block calculator/);
-    await choose('Set my own');
-    await fill({ 'Daily allotment': '11' });
-    await press('Apply');
+    await pressButton('Plan options', /^Block calculator/);
+    await chooseOption('Set my own');
+    await fillFields({ 'Daily allotment': '11' });
+    await pressButton('Apply');
     expect(screen.getByText('3 blocks over your allotment')).toBeOnTheScreen();
     expect(await readBlocks(app)).toEqual([7, 7]);
   });
 
   test('shifting moves every time, and Undo restores them', async () => {
     await renderPlan(BREAKFAST, LUNCH);
-    await press('Plan options', /^Shift all times/, 'Decrease time shift', 'Shift times');
+    await pressButton('Plan options', /^Shift all times/, 'Decrease time shift', 'Shift times');
     expect(listTimeLabels()).toEqual(['Breakfast time: 06:45', 'Lunch time: 12:45']);
-    await press('Undo');
+    await pressButton('Undo');
     expect(listTimeLabels()).toEqual(['Breakfast time: 07:00', 'Lunch time: 13:00']);
   });
 
   test('shifting stops before midnight', async () => {
     await renderPlan({ name: 'Supper', hour: 23.5, blocks: 1 });
-    await press('Plan options', /^Shift all times/, 'Increase time shift');
+    await pressButton('Plan options', /^Shift all times/, 'Increase time shift');
     expect(getButton('Increase time shift')).toBeDisabled();
   });
 
   test('a gap over five hours offers a snack in its middle', async () => {
     const app = await renderPlan(BREAKFAST, LUNCH);
-    await press('Add a snack', 'Save meal');
-    expect(await app.query(MEALS_SQL)).toContainEqual(['Snack', 600, 1]);
+    await pressButton('Add a snack', 'Save meal');
+    expect(await app.queryRows(MEALS_SQL)).toContainEqual(['Snack', 600, 1]);
   });
 });
 

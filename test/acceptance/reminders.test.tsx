@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { getButton } from '../queries';
 import { renderApp, resumeApp } from '../renderApp';
 import { createPlanSeed } from '../seeds';
-import { advanceTime, choose, pick, press, tap } from '../user';
+import { setTimeZone } from '../timeZone';
+import { advanceTime, chooseOption, pickValue, pressButton, tapElement } from '../user';
 
 const DINNER = { name: 'Dinner', hour: 19, blocks: 3 };
 
@@ -23,7 +24,7 @@ const renderWithReminder = () => renderPlan([{ ...DINNER, reminderOn: true }], '
 test('acceptance 7: a denied permission reverts the toggle and shows a toast', async () => {
   const app = await renderPlan([DINNER]);
   app.services.reminders.promptResponse = 'denied';
-  await tap(getToggle());
+  await tapElement(getToggle());
   expect(getToggle()).not.toBeChecked();
   expect(
     screen.getByText(/Allow notifications for Cairn in your phone’s Settings/),
@@ -32,11 +33,11 @@ test('acceptance 7: a denied permission reverts the toggle and shows a toast', a
 
 test('a meal is still saved after a denial in its form', async () => {
   const app = await renderPlan([], 'denied');
-  await press('New meal');
-  await choose('Dinner');
-  await choose('Remind me', 'switch');
-  await press('Save meal');
-  expect(await app.query('SELECT name, reminder_on FROM meals')).toEqual([['Dinner', 0]]);
+  await pressButton('New meal');
+  await chooseOption('Dinner');
+  await chooseOption('Remind me', 'switch');
+  await pressButton('Save meal');
+  expect(await app.queryRows('SELECT name, reminder_on FROM meals')).toEqual([['Dinner', 0]]);
 });
 
 test('the permission is not requested before a toggle is turned on', async () => {
@@ -46,34 +47,48 @@ test('the permission is not requested before a toggle is turned on', async () =>
 
 test('a toggle schedules the name, time and blocks of its meal', async () => {
   const app = await renderPlan([DINNER]);
-  await tap(getToggle());
+  await tapElement(getToggle());
   expect(listScheduled(app)).toMatchObject([{ name: 'Dinner', timeMinutes: 1140, blocks: 3 }]);
 });
 
 test('a double save, a new time and a relaunch leave one notification at the new time', async () => {
   const app = await renderPlan([DINNER]);
-  await press(/^Dinner in/, 'Edit meal');
-  await choose('Remind me', 'switch');
-  await tap(getButton('Save meal'), 2);
-  await press('Back');
-  await pick('Dinner time: 19:00', '20:00');
-  await app.relaunch();
+  await pressButton(/^Dinner in/, 'Edit meal');
+  await chooseOption('Remind me', 'switch');
+  await tapElement(getButton('Save meal'), 2);
+  await pressButton('Back');
+  await pickValue('Dinner time: 19:00', '20:00');
+  await app.relaunchApp();
   expect(listScheduled(app)).toMatchObject([{ timeMinutes: 1200 }]);
 });
 
 test('deleting a meal cancels its notification, and Undo schedules it again', async () => {
   const app = await renderWithReminder();
-  await press(/^Dinner in/, 'Delete');
+  await pressButton(/^Dinner in/, 'Delete');
   expect(listScheduled(app)).toEqual([]);
-  await press('Undo');
+  await pressButton('Undo');
   expect(listScheduled(app)).toMatchObject([{ name: 'Dinner' }]);
 });
 
 test('a schedule that the system has lost is restored at launch', async () => {
   const app = await renderWithReminder();
   app.services.reminders.scheduled.clear();
-  await app.relaunch();
+  await app.relaunchApp();
   expect(listScheduled(app)).toMatchObject([{ name: 'Dinner' }]);
+});
+
+test('a launch schedules again a notification that is listed but may have no alarm', async () => {
+  const app = await renderWithReminder();
+  await app.relaunchApp();
+  expect(await app.services.reminders.listScheduledIds()).toEqual(['notification-2']);
+});
+
+test('a resume in another time zone schedules the notification again', async () => {
+  setTimeZone('America/Los_Angeles');
+  const app = await renderWithReminder();
+  setTimeZone('Pacific/Auckland');
+  await resumeApp();
+  expect(await app.services.reminders.listScheduledIds()).toEqual(['notification-2']);
 });
 
 test('a permission revoked in Settings turns the reminders off on resume', async () => {
@@ -87,9 +102,9 @@ test('a permission revoked in Settings turns the reminders off on resume', async
 test('a scheduling failure is shown, and Retry recovers', async () => {
   const app = await renderPlan([DINNER]);
   jest.spyOn(app.services.reminders, 'schedule').mockRejectedValueOnce(new Error('alarm limit'));
-  await tap(getToggle());
+  await tapElement(getToggle());
   expect(screen.getByText(/reminders couldn’t be updated/)).toBeOnTheScreen();
-  await press('Retry');
+  await pressButton('Retry');
   expect(listScheduled(app)).toHaveLength(1);
 });
 
@@ -102,6 +117,6 @@ test('tapping a reminder opens its meal', async () => {
 
 test('a reminder that launches the app opens its meal', async () => {
   const app = await renderWithReminder();
-  await app.relaunch(() => app.services.reminders.tapReminder(listScheduled(app)[0].id));
+  await app.relaunchApp(() => app.services.reminders.tapReminder(listScheduled(app)[0].id));
   expect(screen.getByText('19:00 · reminder on')).toBeOnTheScreen();
 });

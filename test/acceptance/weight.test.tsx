@@ -1,10 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 import { saveWeight } from '../../src/features/weight/weightRepository';
 import { getButton } from '../queries';
 import { renderApp, setWindowSize } from '../renderApp';
-import { advanceTime, choose, fill, openTab, pick, press, tap } from '../user';
+import {
+  advanceTime,
+  chooseOption,
+  fillFields,
+  openTab,
+  pickValue,
+  pressButton,
+  tapElement,
+} from '../user';
 
 const WEIGHTS_SQL = 'SELECT date, weight_kg FROM weight_entries ORDER BY date';
 
@@ -18,13 +27,13 @@ async function openWeight(weightsByDate = {}, now?) {
         await saveWeight(session, { date, weightKg });
     },
   });
-  await press(/^Weight/);
+  await pressButton(/^Weight/);
   return app;
 }
 
 async function enterWeight(text) {
-  await fill({ Weight: text });
-  await press('Save');
+  await fillFields({ Weight: text });
+  await pressButton('Save');
 }
 
 async function measureChartDots() {
@@ -45,9 +54,9 @@ describe('entries', () => {
     const app = await openWeight();
     await enterWeight('80');
     await enterWeight('79,5');
-    await press('Replace');
+    await pressButton('Replace');
 
-    expect(await app.query(WEIGHTS_SQL)).toEqual([['2027-01-10', 79.5]]);
+    expect(await app.queryRows(WEIGHTS_SQL)).toEqual([['2027-01-10', 79.5]]);
     await measureChartDots();
     expect(screen.getByLabelText('Weight graph from 79.5 kg to 79.5 kg')).toBeOnTheScreen();
   });
@@ -55,16 +64,16 @@ describe('entries', () => {
   test('a cancelled replacement keeps the stored weight and the typed text', async () => {
     const app = await openWeight({ '2027-01-10': 80 });
     await enterWeight('79');
-    await press('Cancel');
-    expect(await app.query(WEIGHTS_SQL)).toEqual([['2027-01-10', 80]]);
+    await pressButton('Cancel');
+    expect(await app.queryRows(WEIGHTS_SQL)).toEqual([['2027-01-10', 80]]);
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('79');
   });
 
   test('a double tap on Save stores one weight without a prompt or an error', async () => {
     const app = await openWeight();
-    await fill({ Weight: '80' });
-    await tap(getButton('Save'), 2);
-    expect(await app.query(WEIGHTS_SQL)).toHaveLength(1);
+    await fillFields({ Weight: '80' });
+    await tapElement(getButton('Save'), 2);
+    expect(await app.queryRows(WEIGHTS_SQL)).toHaveLength(1);
     expect(screen.queryByText(/^Replace this|^Enter between/)).toBeNull();
   });
 
@@ -79,37 +88,37 @@ describe('entries', () => {
 
   test('a future date is refused', async () => {
     await openWeight();
-    await pick('Date: Today', '2027-01-11');
+    await pickValue('Date: Today', '2027-01-11');
     await enterWeight('80');
     expect(screen.getByText('Choose today or an earlier date.')).toBeOnTheScreen();
   });
 
   test('151 lb is unchanged after an untouched save in kg', async () => {
     await renderApp({ tab: 'More' });
-    await choose('lb');
-    await press('Weight');
+    await chooseOption('lb');
+    await pressButton('Weight');
     await enterWeight('151');
-    await press('Back');
-    await choose('kg');
-    await press(/^Weight/, 'Sun 10 Jan 68.5 kg', 'Save weight', 'Back');
-    await choose('lb');
+    await pressButton('Back');
+    await chooseOption('kg');
+    await pressButton(/^Weight/, 'Sun 10 Jan 68.5 kg', 'Save weight', 'Back');
+    await chooseOption('lb');
     expect(getButton('Weight 151 lb')).toBeOnTheScreen();
   });
 
   test('moving an entry to another date leaves one entry', async () => {
     const app = await openWeight({ '2027-01-10': 80 });
-    await press(/^Sun 10 Jan/);
-    await pick('Date: Today', '2027-01-08');
-    await press('Save weight');
-    expect(await app.query(WEIGHTS_SQL)).toEqual([['2027-01-08', 80]]);
+    await pressButton(/^Sun 10 Jan/);
+    await pickValue('Date: Today', '2027-01-08');
+    await pressButton('Save weight');
+    expect(await app.queryRows(WEIGHTS_SQL)).toEqual([['2027-01-08', 80]]);
   });
 
   test('a deleted weight is restored by Undo', async () => {
     const app = await openWeight({ '2027-01-10': 80 });
-    await press(/^Sun 10 Jan/, 'Delete weight');
-    expect(await app.query(WEIGHTS_SQL)).toEqual([]);
-    await press('Undo');
-    expect(await app.query(WEIGHTS_SQL)).toEqual([['2027-01-10', 80]]);
+    await pressButton(/^Sun 10 Jan/, 'Delete weight');
+    expect(await app.queryRows(WEIGHTS_SQL)).toEqual([]);
+    await pressButton('Undo');
+    expect(await app.queryRows(WEIGHTS_SQL)).toEqual([['2027-01-10', 80]]);
   });
 });
 
@@ -136,14 +145,14 @@ describe('graph', () => {
       { '2027-01-01': 81, '2027-01-02': 80, '2027-01-31': 79 },
       new Date(2027, 0, 31, 9),
     );
-    await choose('All');
+    await chooseOption('All');
     const [first, second, third] = await measureChartDots();
     expect((third.x - first.x) / (second.x - first.x)).toBeCloseTo(30);
   });
 
   test('the change covers the selected range only', async () => {
     await openWeight({ '2026-12-20': 85, '2027-01-04': 81, '2027-01-10': 80 });
-    await choose('7d');
+    await chooseOption('7d');
     expect(screen.getByText('Down 1 kg in 7 days')).toBeOnTheScreen();
   });
 });
@@ -156,7 +165,7 @@ describe('orientation', () => {
     expect(screen.queryByLabelText('Weight graph')).toBeNull();
 
     await openTab('More');
-    await press('Weight');
+    await pressButton('Weight');
 
     expect(services.orientation.setMode).toHaveBeenLastCalledWith('automatic');
     expect(screen.getByLabelText('Weight graph')).toBeOnTheScreen();
@@ -164,10 +173,21 @@ describe('orientation', () => {
 
   test('turning back restores the typed text', async () => {
     await openWeight();
-    await fill({ Weight: '79,5' });
+    await fillFields({ Weight: '79,5' });
     await rotateTo('landscape');
     await rotateTo('portrait');
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('79,5');
+  });
+
+  test('a wide split-screen window on an upright phone does not show the graph', async () => {
+    await renderApp({ tab: 'Log' });
+    await act(async () =>
+      Dimensions.set({
+        window: { ...Dimensions.get('window'), height: 380 },
+        screen: Dimensions.get('screen'),
+      }),
+    );
+    expect(screen.queryByLabelText('Weight graph')).toBeNull();
   });
 
   test('turning the phone on Log shows the graph', async () => {
@@ -178,15 +198,15 @@ describe('orientation', () => {
 
   test.each(['Add', 'Choose a date'])('what "%s" opens from Log stays portrait', async (name) => {
     const { services } = await renderApp({ tab: 'Log' });
-    await press(name);
+    await pressButton(name);
     expect(services.orientation.setMode).toHaveBeenLastCalledWith('portrait');
   });
 
   test('the button forces landscape until the graph is closed', async () => {
     const { services } = await openWeight({ '2027-01-10': 80 });
-    await press('Full-screen graph');
+    await pressButton('Full-screen graph');
     expect(services.orientation.setMode).toHaveBeenLastCalledWith('landscape');
-    await press('Close graph');
+    await pressButton('Close graph');
     expect(services.orientation.setMode).toHaveBeenLastCalledWith('portrait');
   });
 });

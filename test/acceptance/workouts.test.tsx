@@ -3,27 +3,27 @@ import { screen } from '@testing-library/react-native';
 import benchmarks from '../../src/database/workouts/benchmarks.json';
 import { getButton, listNames } from '../queries';
 import { renderApp } from '../renderApp';
-import { choose, fill, openTab, press } from '../user';
+import { chooseOption, fillFields, openTab, pressButton } from '../user';
 
 async function openWorkout(name) {
   const app = await renderApp({ tab: 'Workouts' });
-  await fill({ 'Search name or movement': name });
-  await press(new RegExp(`^${name}`));
+  await fillFields({ 'Search name or movement': name });
+  await pressButton(new RegExp(`^${name}`));
   return app;
 }
 
 async function logResult(textByLabel) {
-  await press('Log result');
-  await fill(textByLabel);
-  await press('Save result');
+  await pressButton('Log result');
+  await fillFields(textByLabel);
+  await pressButton('Save result');
 }
 
 test('acceptance 9: ten random picks in the Benchmark segment are all benchmarks', async () => {
   await renderApp({ tab: 'Workouts' });
   for (let count = 0; count < 10; count++) {
-    await press('Random');
+    await pressButton('Random');
     expect(benchmarks.map(({ name }) => name)).toContain(listNames('heading')[0]);
-    await press('Back');
+    await pressButton('Back');
   }
 });
 
@@ -35,19 +35,19 @@ test.each([
     tab: 'Workouts',
     configure: ({ services }) => (services.getRandomNumber = () => randomNumber),
   });
-  await choose('Bodyweight');
-  await press('Random');
+  await chooseOption('Bodyweight');
+  await pressButton('Random');
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 });
 
 test('loads follow the unit setting', async () => {
   await openWorkout('Fran');
   expect(screen.getByText('43/29 kg')).toBeOnTheScreen();
-  await press('Back');
+  await pressButton('Back');
   await openTab('More');
-  await choose('lb');
+  await chooseOption('lb');
   await openTab('Workouts');
-  await press(/^Fran/);
+  await pressButton(/^Fran/);
   expect(screen.getByText('95/65 lb')).toBeOnTheScreen();
 });
 
@@ -79,16 +79,16 @@ test.each([
 ])('%s with %j shows %s as the best in the list', async (name, fields, expectedScore) => {
   await openWorkout(name);
   await logResult(fields);
-  await press('Back');
+  await pressButton('Back');
   expect(screen.getByText(expectedScore)).toBeOnTheScreen();
 });
 
 test('an edited result replaces the stored one', async () => {
   await openWorkout('Fran');
   await logResult({ Minutes: '9' });
-  await press(/^Today/);
-  await fill({ Seconds: '30' });
-  await press('Save result');
+  await pressButton(/^Today/);
+  await fillFields({ Seconds: '30' });
+  await pressButton('Save result');
   expect(listNames('button').filter((name) => name.startsWith('Today'))).toEqual([
     'Today Best 9:30',
   ]);
@@ -97,15 +97,15 @@ test('an edited result replaces the stored one', async () => {
 test('a deleted result is restored by Undo', async () => {
   await openWorkout('Fran');
   await logResult({ Minutes: '9' });
-  await press(/^Today/, 'Delete result');
+  await pressButton(/^Today/, 'Delete result');
   expect(screen.getByText(/^No results yet/)).toBeOnTheScreen();
-  await press('Undo');
+  await pressButton('Undo');
   expect(getButton('Today Best 9:00')).toBeOnTheScreen();
 });
 
 test('the shared text omits the result when there is none', async () => {
   const { services } = await openWorkout('Fran');
-  await press('Share');
+  await pressButton('Share');
   expect(services.shareText).toHaveBeenCalledWith(
     "Today's workout: Fran – 21-15-9 reps: Thrusters (43/29 kg), Pull-ups",
   );
@@ -115,7 +115,7 @@ test('the shared text ends with the latest result', async () => {
   const { services } = await openWorkout('Fran');
   await logResult({ Minutes: '9' });
   await logResult({ Minutes: '12', Seconds: '34' });
-  await press('Share');
+  await pressButton('Share');
   expect(services.shareText).toHaveBeenCalledWith(
     expect.stringMatching(/Pull-ups – my result 12:34$/),
   );

@@ -11,7 +11,7 @@ interface SchemaFormOptions<Values, Output> {
   onSubmit: (output: Output, resetForm: () => void) => Promise<unknown>;
 }
 
-/** A form whose `submit` validates with `schema`, ignores double taps and reports failures. */
+/** A form whose `submitForm` validates with `schema`, ignores double taps and reports failures. */
 export function useSchemaForm<Values extends FieldValues, Output>(
   options: SchemaFormOptions<Values, Output>,
 ) {
@@ -22,7 +22,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     reValidateMode: 'onSubmit',
   });
   const values = useWatch({ control: form.control, compute: (current: Values) => current });
-  const submit = useSubmit(() => form.handleSubmit((output) => onSubmit(output, form.reset))());
+  const submitForm = useSubmit(() => form.handleSubmit((output) => onSubmit(output, form.reset))());
   const { isDirty, errors } = form.formState;
   const hasErrors = Object.keys(errors).length > 0;
 
@@ -37,7 +37,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     isDirty,
     errors,
     values,
-    submit,
+    submitForm,
     /** Sets a field from a control other than `TextField`. */
     setField: ((name, value) =>
       form.setValue(name, value, {

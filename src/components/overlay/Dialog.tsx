@@ -74,9 +74,9 @@ export function useConfirm() {
 
 /** Returns a function that resolves to true if the user agrees to discard unsaved edits. */
 export function useConfirmDiscard() {
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   return () =>
-    confirm({
+    confirmAction({
       title: 'Discard your changes?',
       message: 'They haven’t been saved yet.',
       cancelLabel: 'Keep editing',

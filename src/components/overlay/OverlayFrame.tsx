@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,6 +9,7 @@ import Animated, {
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { createStyleHook, durations } from '../../theme';
+import { Touchable } from '../Touchable';
 import { useIsClosing } from './OverlayProvider';
 
 /** Animates from 0 to 1 when the enclosing overlay opens, and back when it closes. */
@@ -36,12 +37,12 @@ export function OverlayFrame({ progress, justify, onDismiss, children }: Overlay
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { justifyContent: justify }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-        <Pressable
+        <Touchable
+          role="none"
           accessible={false}
           tabIndex={-1}
           style={styles.frame}
-          // The second tap of a double tap on the opening control lands here.
-          onPress={() => progress.get() === 1 && onDismiss()}
+          onPress={onDismiss}
         />
       </Animated.View>
       {children}

@@ -57,7 +57,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
         setOverlays((all) =>
           all.map((item) => (item.key === key ? { ...item, isClosing: true } : item)),
         );
-        // Until it unmounts, the overlay absorbs the second tap of a double tap.
+
         setTimeout(
           () => setOverlays((all) => all.filter((item) => item.key !== key)),
           durations.overlay,

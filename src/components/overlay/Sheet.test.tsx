@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { renderApp } from '../../../test/renderApp';
-import { advanceTime, fill, press } from '../../../test/user';
+import { advanceTime, fillFields, pressButton } from '../../../test/user';
 
 const backHandlers = [];
 
@@ -24,15 +24,15 @@ beforeEach(() => {
 
 test('going back closes a sheet without edits', async () => {
   await renderApp({ tab: 'Plan' });
-  await press('New meal');
+  await pressButton('New meal');
   await goBack('New meal');
   expect(screen.getByText('No meals yet')).toBeOnTheScreen();
 });
 
 test('going back from the discard prompt returns to the edited sheet', async () => {
   await renderApp({ tab: 'Plan' });
-  await press('New meal');
-  await fill({ Name: 'Brunch' });
+  await pressButton('New meal');
+  await fillFields({ Name: 'Brunch' });
   await goBack('New meal');
   await goBack('Discard your changes?');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Brunch');

@@ -10,7 +10,7 @@ export const meals = sqliteTable('meals', {
   notes: text('notes').notNull(),
   reminderOn: integer('reminder_on', { mode: 'boolean' }).notNull(),
   notificationId: text('notification_id'),
-  /** Identifies the name, time and blocks that `notificationId` was scheduled with. */
+  /** Identifies the content and the schedule that `notificationId` was created for. */
   notificationKey: text('notification_key'),
   /** Creation order; breaks ties between equal times. */
   sortKey: integer('sort_key').notNull(),

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { mapMacros, type MacroTotals } from '../../domain/blocks';
+import { getCountedMacros, mapMacros, type MacroTotals } from '../../domain/blocks';
 import {
   createFormSchema,
   parseNameField,
@@ -33,17 +33,21 @@ const MACRO_RULE = { min: 0, max: 100, unit: 'g' };
 const UNIT_WEIGHT_RULE = { min: 0.1, max: 5000, unit: 'g' };
 
 export function getFoodValues(draft: FoodDraft): FoodValues {
-  return {
+  const values: FoodValues = {
     name: draft.name ?? '',
     protein: String(draft.proteinPer100g ?? ''),
     carb: String(draft.carbPer100g ?? ''),
     fat: String(draft.fatPer100g ?? ''),
     isPaleo: draft.isPaleo ?? false,
-    category: draft.category ?? null,
+    category: null,
     zoneClass: draft.zoneClass === 'none' ? null : (draft.zoneClass ?? null),
     cupGrams: String(draft.unitGrams?.cup ?? ''),
     pieceGrams: String(draft.unitGrams?.piece ?? ''),
   };
+  // A stored category that equals the suggestion keeps following the macros.
+  return draft.category && draft.category !== getCategory(values)
+    ? { ...values, category: draft.category }
+    : values;
 }
 
 /** A blank or invalid field counts as 0. */
@@ -71,6 +75,18 @@ export function createFoodSchema(draft: FoodDraft) {
       });
     }
     const category = getCategory(values);
+    const nutrition = {
+      proteinPer100g: macros.protein,
+      carbPer100g: macros.carb,
+      fatPer100g: macros.fat,
+    };
+    const hasBlocksAs = (candidate: Category) =>
+      getCountedMacros({ ...nutrition, category: candidate }).length > 0;
+    if (!hasBlocksAs(category) && hasBlocksAs('mixed')) {
+      readField('category', {
+        message: `This food has too little ${category} to make a block. Choose another category.`,
+      });
+    }
     const zoneClass: FieldResult<CarbZoneClass> = values.zoneClass
       ? { value: values.zoneClass }
       : { message: 'Choose a zone class for this carb.' };
@@ -96,9 +112,7 @@ export function createFoodSchema(draft: FoodDraft) {
       paleoReason: null,
       zoneReason: null,
       isCooked: false,
-      proteinPer100g: macros.protein,
-      carbPer100g: macros.carb,
-      fatPer100g: macros.fat,
+      ...nutrition,
       unitGrams: {
         ...draft.unitGrams,
         cup: readUnitWeight('cupGrams'),

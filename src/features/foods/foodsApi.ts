@@ -1,6 +1,7 @@
 import type { FoodFilters } from '../../domain/food';
 import { api, defineRead, defineWrite } from '../../store/api';
 import * as repository from './foodRepository';
+import { saveUserFood } from './search/saveUserFood';
 import { searchFoods, type FoodSearchResult } from './search/searchFoods';
 
 const PAGE_SIZE = 50;
@@ -26,8 +27,9 @@ const foodsApi = api.injectEndpoints({
     }),
     countFoods: build.query(defineRead(repository.countFoods, ['Foods'])),
     getFood: build.query(defineRead(repository.getFood, ['Foods'])),
+    findOnlineFood: build.query(defineRead(repository.findOnlineFood, ['Foods'])),
     setFavorite: build.mutation(defineWrite(repository.setFavorite, ['Foods'])),
-    saveFood: build.mutation(defineWrite(repository.saveFood, ['Foods'])),
+    saveFood: build.mutation(defineWrite(saveUserFood, ['Foods'])),
     deleteFood: build.mutation(defineWrite(repository.deleteFood, ['Foods'])),
   }),
 });
@@ -36,6 +38,7 @@ export const {
   useSearchFoodsInfiniteQuery,
   useCountFoodsQuery,
   useGetFoodQuery,
+  useLazyFindOnlineFoodQuery,
   useSetFavoriteMutation,
   useSaveFoodMutation,
   useDeleteFoodMutation,

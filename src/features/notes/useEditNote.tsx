@@ -15,7 +15,7 @@ const noteSchema = createFormSchema<{ text: string }, { text: string }>((values,
 function NoteSheet({ note, onClose }: { note: MealNote } & OverlayProps) {
   const today = useToday();
   const [saveNote] = useSaveNoteMutation();
-  const { control, isDirty, submit } = useSchemaForm({
+  const { control, isDirty, submitForm } = useSchemaForm({
     schema: noteSchema,
     defaultValues: { text: note.text },
     async onSubmit({ text }) {
@@ -27,7 +27,7 @@ function NoteSheet({ note, onClose }: { note: MealNote } & OverlayProps) {
     <Sheet
       title={`${note.meal.name} · ${formatRelativeDate(note.date, today)}`}
       isDirty={isDirty}
-      submitAction={{ label: 'Save note', onPress: submit }}
+      submitAction={{ label: 'Save note', onPress: submitForm }}
       onClose={onClose}
     >
       <TextField

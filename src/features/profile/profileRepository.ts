@@ -1,9 +1,10 @@
-import { asc, desc, gte, lte } from 'drizzle-orm';
+import { asc, desc, gte, lt, lte } from 'drizzle-orm';
 
 import type { Session } from '../../database/database';
+import { logEntries } from '../../database/schema/logEntries';
 import { allotments, profile } from '../../database/schema/profile';
 import { EMPTY_PROFILE, type Profile } from '../../domain/allotment';
-import { toCalendarDate } from '../../domain/dates';
+import { shiftDate, toCalendarDate } from '../../domain/dates';
 
 const PROFILE_ID = 1;
 
@@ -36,6 +37,13 @@ export async function getAllotmentOn(session: Session, date: string): Promise<nu
   return allotment?.blocks ?? null;
 }
 
+/** Stores the allotment of `date` in a row of its own, since it may derive from a later row. */
+async function recordAllotmentOn(session: Session, date: string): Promise<void> {
+  const blocks = await getAllotmentOn(session, date);
+  if (blocks !== null)
+    await session.insert(allotments).values({ startDate: date, blocks }).onConflictDoNothing();
+}
+
 /** A changed allotment takes effect on the date of `now`; earlier days keep theirs. */
 export async function updateProfile(session: Session, changes: Partial<Profile>, now: Date) {
   const stored = await getProfile(session);
@@ -48,6 +56,13 @@ export async function updateProfile(session: Session, changes: Partial<Profile>,
 
   if (allotmentBlocks === null || allotmentBlocks === stored.allotmentBlocks) return;
   const startDate = toCalendarDate(now);
+  const earlierEntry = await session
+    .select({ id: logEntries.id })
+    .from(logEntries)
+    .where(lt(logEntries.date, startDate))
+    .limit(1)
+    .get();
+  if (earlierEntry) await recordAllotmentOn(session, shiftDate(startDate, -1));
   // A later start date exists after travel westward across time zones.
   await session.delete(allotments).where(gte(allotments.startDate, startDate));
   await session.insert(allotments).values({ startDate, blocks: allotmentBlocks });

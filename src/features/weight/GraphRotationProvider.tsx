@@ -1,18 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { useHasOverlay } from '../../components/overlay/OverlayProvider';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import type { OrientationMode } from '../../services/orientation';
 import { useServices } from '../../services/ServicesContext';
 import { createStyleHook, spacing } from '../../theme';
 import { WeightTrend } from './components/WeightTrend';
-
-/** A taller landscape window is a tablet's, where landscape is not a request for the graph. */
-const MAX_PHONE_LANDSCAPE_HEIGHT = 600;
 
 /** After Close, portrait is enforced for this long, while the user turns the phone upright. */
 const PORTRAIT_HOLD_MS = 3000;
@@ -63,7 +61,7 @@ function FullScreenGraph({ onClose }: { onClose: () => void }) {
 export function GraphRotationProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { orientation } = useServices();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsPhoneLandscape();
   const [focusCount, setFocusCount] = useState(0);
   const [forcedMode, setForcedMode] = useState<OrientationMode | null>(null);
   const canRotate = !useHasOverlay() && focusCount > 0;
@@ -71,7 +69,7 @@ export function GraphRotationProvider({ children }: { children: ReactNode }) {
   if (!canRotate && forcedMode !== null) setForcedMode(null);
 
   const mode = canRotate ? (forcedMode ?? 'automatic') : 'portrait';
-  const isLandscape = width > height && height <= MAX_PHONE_LANDSCAPE_HEIGHT;
+
   const isGraphVisible = mode === 'landscape' || (mode === 'automatic' && isLandscape);
 
   useEffect(() => {

@@ -21,7 +21,7 @@ interface WeightValues {
 /** The form for `entry`, or for a new weight when it is null. Asks before replacing another entry. */
 export function useWeightForm(entry: WeightEntry | null, onSaved: () => void) {
   const today = useToday();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const { unitSystem } = useProfile();
   const [getWeightOn] = useLazyGetWeightOnQuery();
   const [saveWeight] = useSaveWeightMutation();
@@ -29,7 +29,7 @@ export function useWeightForm(entry: WeightEntry | null, onSaved: () => void) {
   async function confirmReplacement(date: string, weightKg: number): Promise<boolean> {
     const stored = await getWeightOn(date).unwrap();
     if (!stored || stored.id === entry?.id) return true;
-    return confirm({
+    return confirmAction({
       title: 'Replace this weight?',
       message: `${formatRelativeDate(date, today)} already has ${formatWeight(stored.weightKg, unitSystem)}. Replace it with ${formatWeight(weightKg, unitSystem)}?`,
       confirmLabel: 'Replace',

@@ -13,7 +13,7 @@ import { FoodSheet } from './FoodSheet';
 export function FoodHeaderActions({ food }: { food: Food }) {
   const navigation = useAppNavigation();
   const openOverlay = useOpenOverlay();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const { data: meals = [] } = useListMealsQuery();
   const [setFavorite] = useSetFavoriteMutation();
   const [deleteFood] = useDeleteFoodMutation();
@@ -24,7 +24,7 @@ export function FoodHeaderActions({ food }: { food: Food }) {
       .map((meal) => meal.name);
     const planWarning =
       mealNames.length > 0 ? `It will be removed from ${mealNames.join(', ')}. ` : '';
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: `Delete ${food.title}?`,
       message: `${planWarning}What you have already logged stays in your log.`,
       confirmLabel: 'Delete',

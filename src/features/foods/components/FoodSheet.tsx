@@ -30,10 +30,13 @@ interface FoodSheetProps extends OverlayProps<Food> {
 /** Creates or edits a custom or online food, and closes with the saved food. */
 export function FoodSheet({ title, draft, onDelete, onClose }: FoodSheetProps) {
   const [saveFood] = useSaveFoodMutation();
-  const { control, values, errors, isDirty, setField, submit } = useSchemaForm({
+  const { control, values, errors, isDirty, setField, submitForm } = useSchemaForm({
     schema: createFoodSchema(draft),
     defaultValues: getFoodValues(draft),
-    onSubmit: async (food) => onClose(await saveFood(food).unwrap()),
+    async onSubmit(food) {
+      await saveFood(food).unwrap();
+      onClose(food);
+    },
   });
   const category = getCategory(values);
 
@@ -41,7 +44,7 @@ export function FoodSheet({ title, draft, onDelete, onClose }: FoodSheetProps) {
     <Sheet
       title={title}
       isDirty={isDirty}
-      submitAction={{ label: 'Save food', onPress: submit }}
+      submitAction={{ label: 'Save food', onPress: submitForm }}
       deleteAction={onDelete && { label: 'Delete food', onPress: onDelete }}
       onClose={() => onClose()}
     >
@@ -65,6 +68,7 @@ export function FoodSheet({ title, draft, onDelete, onClose }: FoodSheetProps) {
       <FieldError message={errors.macroTotal?.message} />
       <Field
         label="Category"
+        error={errors.category?.message}
         hint={values.category === null ? 'Suggested from the macros' : undefined}
       >
         <SegmentedControl

@@ -19,16 +19,18 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useLazyFetchNutritionQuery, useLazySearchOnlineQuery } from '../../../store/onlineApi';
 import { useColors } from '../../../theme';
+import { useLazyFindOnlineFoodQuery } from '../foodsApi';
 import { useFoodActions } from '../useFoodActions';
 
 export function OnlineSearchScreen({ navigation, route }: ScreenProps<'OnlineSearch'>) {
   const colors = useColors();
   const isOnline = useIsOnline();
   const hasProvider = useServices().foodSearch !== null;
-  const { createFood } = useFoodActions(route.params.target);
+  const { createFood, selectFood } = useFoodActions(route.params.target);
   const [query, setQuery] = useState(route.params.query);
   const [searchOnline, search] = useLazySearchOnlineQuery();
   const [fetchNutrition, nutrition] = useLazyFetchNutritionQuery();
+  const [findOnlineFood] = useLazyFindOnlineFoodQuery();
   const canSearch = isOnline && query.trim() !== '';
   const results = isOnline && search.isSuccess && !search.isFetching ? search.data : [];
 
@@ -38,7 +40,10 @@ export function OnlineSearchScreen({ navigation, route }: ScreenProps<'OnlineSea
 
   const selectResult = useSubmit(async (externalId: string) => {
     const fields = await fetchNutrition(externalId).unwrap();
-    if (navigation.isFocused()) await createFood({ ...fields, source: 'online' });
+    const savedFood = await findOnlineFood(fields.externalId).unwrap();
+    if (!navigation.isFocused()) return;
+    // A saved food is opened as it is, which keeps the user's edits.
+    await (savedFood ? selectFood(savedFood) : createFood({ ...fields, source: 'online' }));
   });
 
   const customFoodButton = (

@@ -66,7 +66,7 @@ export function EntrySheet(props: EntrySheetProps) {
   const { food, planMeals, initialFields, submitLabel, onSave, onDelete, onClose } = props;
   const { quantity, date, meal: initialMeal } = initialFields;
   const schema = createEntrySchema(food, quantity);
-  const { control, values, isDirty, setField, submit } = useSchemaForm({
+  const { control, values, isDirty, setField, submitForm } = useSchemaForm({
     schema,
     defaultValues: {
       amount: formatAmountInput(quantity),
@@ -101,7 +101,7 @@ export function EntrySheet(props: EntrySheetProps) {
     <Sheet
       title={food.title}
       isDirty={isDirty}
-      submitAction={{ label: submitLabel, onPress: submit }}
+      submitAction={{ label: submitLabel, onPress: submitForm }}
       deleteAction={onDelete && { label: 'Delete entry', onPress: onDelete }}
       onClose={() => onClose()}
     >

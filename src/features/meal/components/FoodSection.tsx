@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import {
   BLOCK_STEP,
   formatBlocks,
-  roundToHalfBlock,
+  floorToHalfBlock,
   sumBlocksByMacro,
 } from '../../../domain/blocks';
 import type { Category, Macro } from '../../../domain/food';
@@ -30,7 +30,7 @@ function renderFoodRows(meal: PlannedMeal, category: Category) {
 export function MacroSection({ meal, macro }: { meal: PlannedMeal; macro: Macro }) {
   const navigation = useAppNavigation();
   const filledBlocks = sumBlocksByMacro(meal.foods)[macro];
-  const missingBlocks = roundToHalfBlock(meal.blocks - filledBlocks);
+  const missingBlocks = floorToHalfBlock(meal.blocks - filledBlocks);
   const isMissing = missingBlocks >= BLOCK_STEP;
   const excessText =
     filledBlocks > meal.blocks ? ` · ${formatNumber(filledBlocks - meal.blocks)} over` : '';

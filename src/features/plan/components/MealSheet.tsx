@@ -69,7 +69,7 @@ export function MealSheet({
 }: MealSheetProps) {
   const formatTime = useFormatTime();
   const resolveReminder = useReminderPermission();
-  const { control, values, isDirty, getValues, setField, submit } = useSchemaForm({
+  const { control, values, isDirty, getValues, setField, submitForm } = useSchemaForm({
     schema: mealSchema,
     defaultValues: initialFields,
     async onSubmit(fields) {
@@ -82,7 +82,7 @@ export function MealSheet({
     <Sheet
       title={title}
       isDirty={isDirty}
-      submitAction={{ label: 'Save meal', onPress: submit }}
+      submitAction={{ label: 'Save meal', onPress: submitForm }}
       deleteAction={onDelete && { label: 'Delete meal', onPress: onDelete }}
       onClose={onClose}
     >

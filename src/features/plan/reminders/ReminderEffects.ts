@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { nanoid } from '@reduxjs/toolkit';
+import { useEffect, useState } from 'react';
 
 import { runAction } from '../../../components/actions';
 import { addResumeListener } from '../../../hooks/addResumeListener';
@@ -10,13 +11,24 @@ import { useListMealsQuery } from '../planApi';
 import { reconcileReminders } from './reconcileReminders';
 import { showPermissionToast } from './useReminderPermission';
 
-const syncReminders: AppThunk = (dispatch, _getState, { database, services }) =>
-  runAction(async () => {
-    const { isPermissionLost } = await reconcileReminders(database, services.reminders);
-    if (!isPermissionLost) return;
-    dispatch(api.util.invalidateTags(['Plan']));
-    showPermissionToast(services);
-  }, 'Your meals are saved, but their reminders couldn’t be updated.');
+/**
+ * Android lists a notification even after a force stop has cancelled its alarm, and does not move
+ * alarms to a new time zone. The schedule is therefore valid for one launch and one UTC offset.
+ */
+function syncReminders(launchId: string): AppThunk {
+  return (dispatch, _getState, { database, services }) =>
+    runAction(async () => {
+      const scheduleKey = `${launchId} ${services.clock.getNow().getTimezoneOffset()}`;
+      const { isPermissionLost } = await reconcileReminders(
+        database,
+        services.reminders,
+        scheduleKey,
+      );
+      if (!isPermissionLost) return;
+      dispatch(api.util.invalidateTags(['Plan']));
+      showPermissionToast(services);
+    }, 'Your meals are saved, but their reminders couldn’t be updated.');
+}
 
 /**
  * Reconciles reminders at launch, on resume and after each plan change, and opens tapped ones.
@@ -26,13 +38,14 @@ export function ReminderEffects() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { reminders } = useServices();
+  const [launchId] = useState(nanoid);
   const { data: meals } = useListMealsQuery();
 
   useEffect(() => {
     if (!meals) return;
-    void dispatch(syncReminders);
-    return addResumeListener(() => dispatch(syncReminders));
-  }, [dispatch, meals]);
+    void dispatch(syncReminders(launchId));
+    return addResumeListener(() => dispatch(syncReminders(launchId)));
+  }, [dispatch, launchId, meals]);
 
   useEffect(
     () => reminders.addResponseListener((mealId) => navigation.navigate('Meal', { mealId })),

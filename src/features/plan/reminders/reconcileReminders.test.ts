@@ -57,7 +57,7 @@ test('any sequence of plan actions, overlapping reconciliations or not, leaves t
       const reconciliations = [];
       for (const step of sequence) {
         await database.write((session) => applyStep(session, step)).catch(ignoreRefusal);
-        reconciliations.push(reconcileReminders(database, reminders));
+        reconciliations.push(reconcileReminders(database, reminders, 'launch'));
         if (step.awaitsReconcile) await reconciliations.at(-1);
       }
       await Promise.all(reconciliations);
@@ -73,7 +73,7 @@ test('an unchanged meal is not scheduled again', async () => {
   const { database } = await openTestDatabase();
   const reminders = createFakeReminders('granted');
   await database.write((session) => plan.createMeal(session, { ...NEW_MEAL, timeMinutes: 420 }));
-  await reconcileReminders(database, reminders);
-  await reconcileReminders(database, reminders);
+  await reconcileReminders(database, reminders, 'launch');
+  await reconcileReminders(database, reminders, 'launch');
   expect([...reminders.scheduled.keys()]).toEqual(['notification-1']);
 });

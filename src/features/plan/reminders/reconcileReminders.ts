@@ -8,11 +8,13 @@ import type { ReminderMeal, Reminders } from '../../../services/reminders';
 const enqueueTask = createTaskQueue();
 const isEnabled = eq(meals.reminderOn, true);
 
-function getNotificationKey({ name, timeMinutes, blocks }: ReminderMeal): string {
-  return JSON.stringify([name, timeMinutes, blocks]);
-}
-
-async function updateSchedule(database: Database, reminders: Reminders): Promise<void> {
+async function updateSchedule(
+  database: Database,
+  reminders: Reminders,
+  scheduleKey: string,
+): Promise<void> {
+  const getNotificationKey = ({ name, timeMinutes, blocks }: ReminderMeal) =>
+    JSON.stringify([scheduleKey, name, timeMinutes, blocks]);
   const enabledMeals = await database.read((session) =>
     session.select().from(meals).where(isEnabled),
   );
@@ -41,16 +43,17 @@ async function updateSchedule(database: Database, reminders: Reminders): Promise
 /**
  * Makes the system's schedule equal to the meals whose reminder is on: one notification each,
  * with the current time and text. Without permission it turns every reminder off instead, and
- * `isPermissionLost` is true. Concurrent calls run serially.
+ * `isPermissionLost` is true. A change of `scheduleKey` schedules every notification again.
+ * Concurrent calls run serially.
  */
-export function reconcileReminders(database: Database, reminders: Reminders) {
+export function reconcileReminders(database: Database, reminders: Reminders, scheduleKey: string) {
   return enqueueTask(async () => {
     const enabledCount = await database.read(async (session) => session.$count(meals, isEnabled));
     const isPermissionLost = enabledCount > 0 && (await reminders.getPermission()) !== 'granted';
     if (isPermissionLost) {
       await database.write((session) => session.update(meals).set({ reminderOn: false }));
     }
-    await updateSchedule(database, reminders);
+    await updateSchedule(database, reminders, scheduleKey);
     return { isPermissionLost };
   });
 }

@@ -36,7 +36,7 @@ const HINTS = {
 export function CalculatorScreen({ navigation }: ScreenProps<'Calculator'>) {
   const profile = useProfile();
   const [updateProfile] = useUpdateProfileMutation();
-  const { control, values, errors, isDirty, setField, submit } = useSchemaForm({
+  const { control, values, errors, isDirty, setField, submitForm } = useSchemaForm({
     schema: calculatorSchema,
     defaultValues: getCalculatorValues(profile),
     async onSubmit(changes) {
@@ -78,7 +78,7 @@ export function CalculatorScreen({ navigation }: ScreenProps<'Calculator'>) {
           onPress={() => navigation.navigate('Basics')}
         />
       </BackHeader>
-      <ScrollContent footer={<Button label="Apply" onPress={submit} />}>
+      <ScrollContent footer={<Button label="Apply" onPress={submitForm} />}>
         <AllotmentSummary
           changes={calculatorSchema.safeParse(values).data}
           hint={HINTS[values.mode]}

@@ -10,7 +10,7 @@ import { LinkRow } from './LinkRow';
 const PERMISSION_LABELS: Record<ReminderPermission, string> = {
   granted: 'Allowed',
   denied: 'Off in Settings',
-  undetermined: 'Not asked yet',
+  undetermined: 'Tap to allow',
 };
 
 const FAILURE_MESSAGE = 'Cairn couldn’t check your notification settings.';

@@ -23,8 +23,13 @@ interface ItemRowProps {
 export function ItemRow({ item, onEdit, onDelete }: ItemRowProps) {
   const [setItemChecked] = useSetItemCheckedMutation();
   const { id, name, checked } = item;
-  const note = item.isCooked ? 'cooked weight' : item.qualifier;
-  const detail = [formatQuantity(item, item.pieceLabel), note].filter(Boolean).join(' · ');
+  const detail = [
+    formatQuantity(item, item.pieceLabel),
+    item.isCooked && 'cooked weight',
+    item.qualifier,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   function toggleChecked() {
     playSelectionHaptic();
@@ -54,7 +59,7 @@ export function ItemRow({ item, onEdit, onDelete }: ItemRowProps) {
             >
               {name}
             </Text>
-            <Text preset="secondary" color="textSecondary" numberOfLines={2}>
+            <Text preset="secondary" color="textSecondary">
               {detail}
             </Text>
           </Column>

@@ -42,7 +42,7 @@ interface ItemSheetProps extends OverlayProps {
 export function ItemSheet({ item, onDelete, onClose }: ItemSheetProps) {
   const [addTypedItem] = useAddTypedItemMutation();
   const [updateItem] = useUpdateItemMutation();
-  const { control, values, isDirty, setField, submit } = useSchemaForm({
+  const { control, values, isDirty, setField, submitForm } = useSchemaForm({
     schema: createItemSchema(item),
     defaultValues: item
       ? { name: item.name, amount: formatAmountInput(item), unit: item.unit }
@@ -57,7 +57,7 @@ export function ItemSheet({ item, onDelete, onClose }: ItemSheetProps) {
     <Sheet
       title={item ? 'Edit item' : 'New item'}
       isDirty={isDirty}
-      submitAction={{ label: 'Save item', onPress: submit }}
+      submitAction={{ label: 'Save item', onPress: submitForm }}
       deleteAction={item ? { label: 'Delete item', onPress: () => onDelete(item) } : undefined}
       onClose={onClose}
     >
@@ -66,7 +66,7 @@ export function ItemSheet({ item, onDelete, onClose }: ItemSheetProps) {
         name="name"
         label="Name"
         autoFocus={!item}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <TextField
         control={control}

@@ -24,7 +24,7 @@ function WeightFields({ form }: { form: ReturnType<typeof useWeightForm> }) {
         label="Weight"
         kind="decimal"
         suffix={WEIGHT_UNITS[unitSystem]}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <DateField
         label="Date"
@@ -42,7 +42,7 @@ export function NewWeightCard() {
   return (
     <Card style={{ padding: spacing.lg, gap: spacing.md }}>
       <WeightFields form={form} />
-      <Button label="Save" onPress={form.submit} />
+      <Button label="Save" onPress={form.submitForm} />
     </Card>
   );
 }
@@ -63,7 +63,7 @@ export function EditWeightSheet({ entry, onClose }: { entry: WeightEntry } & Ove
     <Sheet
       title="Edit weight"
       isDirty={form.isDirty}
-      submitAction={{ label: 'Save weight', onPress: form.submit }}
+      submitAction={{ label: 'Save weight', onPress: form.submitForm }}
       deleteAction={{ label: 'Delete weight', onPress: deleteEntry }}
       onClose={onClose}
     >

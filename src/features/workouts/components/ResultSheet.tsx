@@ -43,7 +43,7 @@ export function ResultSheet({ workout, result, onClose }: ResultSheetProps) {
     unitSystem,
     today: useToday(),
   };
-  const { control, values, errors, isDirty, setField, submit } = useSchemaForm({
+  const { control, values, errors, isDirty, setField, submitForm } = useSchemaForm({
     schema: createResultSchema(context),
     defaultValues: getResultValues(context),
     async onSubmit(fields) {
@@ -66,7 +66,7 @@ export function ResultSheet({ workout, result, onClose }: ResultSheetProps) {
     <Sheet
       title={`${workout.name} result`}
       isDirty={isDirty}
-      submitAction={{ label: 'Save result', onPress: submit }}
+      submitAction={{ label: 'Save result', onPress: submitForm }}
       deleteAction={
         result ? { label: 'Delete result', onPress: () => deleteWithUndo(result) } : undefined
       }
