@@ -46,6 +46,16 @@ test('the focused field and Save stay visible when a keyboard takes part of the 
   await expect(app.getButton('Save food')).toBeInViewport({ ratio: 1 });
 });
 
+test('an error below the visible part of a form scrolls into view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await app.openPreview();
+  await app.pressButton('New food');
+  await app.fillField('Name', 'Crackers');
+  await app.fillField('Carbs', '80');
+  await app.pressButton('Save food');
+  await expect(app.getText('Choose a zone class for this carb.')).toBeInViewport({ ratio: 1 });
+});
+
 test('scrolling loads foods beyond the first page', async ({ app, page }) => {
   await app.openPreview();
   await app.fillSearch('lamb');

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { Footer } from './Footer';
-import { FocusedFieldContext, useFocusedFieldScroll } from './form/useFocusedFieldScroll';
+import { FieldScrollerContext, useFocusedFieldScroll } from './form/useFocusedFieldScroll';
 import { useBottomInset } from './useBottomInset';
 
 export function ListGap() {
@@ -33,7 +33,7 @@ export function ScreenList<Item>({
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const { contentRef, setFocusedField, scrollProps } = useFocusedFieldScroll((offset) =>
+  const { contentRef, fieldScroller, scrollProps } = useFocusedFieldScroll((offset) =>
     listRef.current?.scrollToOffset({ offset, animated: true }),
   );
   useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
@@ -51,7 +51,7 @@ export function ScreenList<Item>({
         ListHeaderComponent={
           header ? (
             <View ref={contentRef} collapsable={false} style={styles.header}>
-              <FocusedFieldContext value={setFocusedField}>{header}</FocusedFieldContext>
+              <FieldScrollerContext value={fieldScroller}>{header}</FieldScrollerContext>
             </View>
           ) : null
         }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { Footer } from './Footer';
-import { FocusedFieldContext, useFocusedFieldScroll } from './form/useFocusedFieldScroll';
+import { FieldScrollerContext, useFocusedFieldScroll } from './form/useFocusedFieldScroll';
 import { useBottomInset } from './useBottomInset';
 
 interface ScrollContentProps {
@@ -15,7 +15,7 @@ interface ScrollContentProps {
 export function ScrollContent({ footer, children }: ScrollContentProps) {
   const bottomInset = useBottomInset();
   const scrollRef = useRef<ScrollView>(null);
-  const { contentRef, setFocusedField, scrollProps } = useFocusedFieldScroll((y) =>
+  const { contentRef, fieldScroller, scrollProps } = useFocusedFieldScroll((y) =>
     scrollRef.current?.scrollTo({ y }),
   );
   return (
@@ -26,7 +26,7 @@ export function ScrollContent({ footer, children }: ScrollContentProps) {
           collapsable={false}
           style={[styles.content, { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) }]}
         >
-          <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+          <FieldScrollerContext value={fieldScroller}>{children}</FieldScrollerContext>
         </View>
       </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}

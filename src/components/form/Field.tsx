@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createStyleHook, fonts, radii, sizes, spacing } from '../../theme';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { FieldScrollerContext } from './useFocusedFieldScroll';
 
 export const useFieldStyles = createStyleHook((colors) => ({
   box: {
@@ -38,11 +40,20 @@ export const useFieldStyles = createStyleHook((colors) => ({
   },
 }));
 
+/** Scrolls into view when it appears, so that a refused save is never silent. */
 export function FieldError({ message }: { message?: string }) {
+  const fieldScroller = useContext(FieldScrollerContext);
+  const containerRef = useRef<View>(null);
   return message ? (
-    <Text role="alert" aria-live="polite" preset="secondary" color="danger">
-      {message}
-    </Text>
+    <View
+      ref={containerRef}
+      collapsable={false}
+      onLayout={() => fieldScroller?.scrollIntoView(containerRef.current)}
+    >
+      <Text role="alert" aria-live="polite" preset="secondary" color="danger">
+        {message}
+      </Text>
+    </View>
   ) : null;
 }
 

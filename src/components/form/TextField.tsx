@@ -12,7 +12,7 @@ import { formatInteger } from '../../domain/numbers';
 import { useColors } from '../../theme';
 import { Text } from '../Text';
 import { Field, useFieldStyles } from './Field';
-import { FocusedFieldContext } from './useFocusedFieldScroll';
+import { FieldScrollerContext } from './useFocusedFieldScroll';
 
 const INPUT_PROPS = {
   text: { returnKeyType: 'done' },
@@ -46,7 +46,7 @@ export function TextField<Values extends FieldValues, Output>(
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const containerRef = useRef<View>(null);
-  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldScroller = useContext(FieldScrollerContext);
 
   const isNote = kind === 'note';
   const hint = isNote
@@ -67,11 +67,11 @@ export function TextField<Values extends FieldValues, Output>(
             onChangeText={onChange}
             onFocus={() => {
               setIsFocused(true);
-              setFocusedField(containerRef.current);
+              fieldScroller?.setFocusedField(containerRef.current);
             }}
             onBlur={() => {
               setIsFocused(false);
-              setFocusedField(null);
+              fieldScroller?.setFocusedField(null);
               onBlur();
             }}
             {...INPUT_PROPS[kind]}

@@ -3,8 +3,14 @@ import type { ScrollViewProps, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
-/** A field passes its container on focus, and null on blur. */
-export const FocusedFieldContext = createContext<(field: View | null) => void>(() => undefined);
+interface FieldScroller {
+  /** A field passes its container on focus, and null on blur. */
+  setFocusedField(field: View | null): void;
+  scrollIntoView(view: View | null): void;
+}
+
+/** Null outside a scroll view. */
+export const FieldScrollerContext = createContext<FieldScroller | null>(null);
 
 /**
  * Keeps the focused field inside the viewport of a scroll view when the keyboard shrinks it.
@@ -15,9 +21,9 @@ export function useFocusedFieldScroll(scrollToOffset: (offset: number) => void) 
   const fieldRef = useRef<View | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  function scrollToField() {
+  function scrollIntoView(view: View | null) {
     if (!contentRef.current) return;
-    fieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
       const minOffset = top + height + spacing.md - viewport.height;
       const offset = Math.min(top, Math.max(minOffset, viewport.offset));
@@ -27,7 +33,7 @@ export function useFocusedFieldScroll(scrollToOffset: (offset: number) => void) 
 
   function setFocusedField(field: View | null) {
     fieldRef.current = field;
-    scrollToField();
+    scrollIntoView(fieldRef.current);
   }
 
   const scrollProps = {
@@ -38,9 +44,9 @@ export function useFocusedFieldScroll(scrollToOffset: (offset: number) => void) 
     },
     onLayout(event) {
       viewportRef.current.height = event.nativeEvent.layout.height;
-      scrollToField();
+      scrollIntoView(fieldRef.current);
     },
   } satisfies ScrollViewProps;
 
-  return { contentRef, setFocusedField, scrollProps };
+  return { contentRef, fieldScroller: { setFocusedField, scrollIntoView }, scrollProps };
 }
