@@ -18,12 +18,16 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, leading, trailing, hasChevron, onPress }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const isText = typeof trailing === 'string';
   // With a large system font there is no room for text beside the title.
-  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
-  const trailingText = typeof trailing === 'string' && (
+  const isStacked = isText && fontScale > COMPACT_FONT_SCALE;
+  const trailingElement = isText ? (
     <Text preset="secondary" color="textSecondary" style={!isStacked && styles.trailingText}>
       {trailing}
     </Text>
+  ) : (
+    trailing
   );
   const content = (
     <>
@@ -35,9 +39,9 @@ export function ListRow({ title, subtitle, leading, trailing, hasChevron, onPres
             {subtitle}
           </Text>
         ) : null}
-        {isStacked && trailingText}
+        {isStacked && trailingElement}
       </Column>
-      {trailingText ? !isStacked && trailingText : trailing}
+      {!isStacked && trailingElement}
       {hasChevron && <Icon name="chevron-right" size={20} color="borderStrong" />}
     </>
   );

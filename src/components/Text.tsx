@@ -8,7 +8,7 @@ export const COMPACT_FONT_SCALE = 1.3;
 interface TextProps extends NativeTextProps {
   preset?: TextPreset;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
   /** Takes the remaining space of a row and wraps within it. */
   fill?: boolean;
 }

@@ -10,13 +10,28 @@ const MIN_MACRO_PER_100G = 0.5;
 
 export type StepDirection = 1 | -1;
 export type MacroTotals = Record<Macro, number>;
+export type MacroGrams = Omit<Nutrition, 'category'>;
 
-export function getMacroPer100g(food: Nutrition, macro: Macro): number {
+export function getMacroPer100g(food: MacroGrams, macro: Macro): number {
   return food[`${macro}Per100g`];
 }
 
-function hasMacro(food: Nutrition, macro: Macro): boolean {
+export function hasMacro(food: MacroGrams, macro: Macro): boolean {
   return getMacroPer100g(food, macro) >= MIN_MACRO_PER_100G;
+}
+
+/** Of equal weights, the first in `MACROS`. */
+export function getLargestMacro(food: MacroGrams): Macro {
+  return MACROS.reduce((largest, macro) =>
+    getMacroPer100g(food, macro) > getMacroPer100g(food, largest) ? macro : largest,
+  );
+}
+
+/** True when the protein and carb block counts are within a factor of `maxRatio` of each other. */
+export function hasComparableBlocks(food: MacroGrams, maxRatio: number): boolean {
+  const proteinBlocks = food.proteinPer100g / MACRO_GRAMS_PER_BLOCK.protein;
+  const carbBlocks = food.carbPer100g / MACRO_GRAMS_PER_BLOCK.carb;
+  return Math.max(proteinBlocks, carbBlocks) <= maxRatio * Math.min(proteinBlocks, carbBlocks);
 }
 
 /** Grams of `food` that hold one block of `macro`; null when the macro is negligible. */
@@ -29,6 +44,10 @@ export function getGramsPerMacroBlock(food: Nutrition, macro: Macro): number | n
 export function getCountedMacros(food: Nutrition): Macro[] {
   const macros = food.category === 'mixed' ? MACROS : [food.category];
   return macros.filter((macro) => hasMacro(food, macro));
+}
+
+export function hasBlocks(food: Nutrition): boolean {
+  return getCountedMacros(food).length > 0;
 }
 
 /**

@@ -1,7 +1,7 @@
 import {
   BLOCK_RANGE,
   convertBlocksToGrams,
-  getCountedMacros,
+  hasBlocks,
   roundToHalfBlock,
   sumBlocksByMacro,
 } from './blocks';
@@ -19,7 +19,7 @@ export interface FoodPortion {
 /** Omits foods without blocks, for which a block count defines no amount. */
 export function listPlannedPortions(plannedFoods: PlannedFood[]): FoodPortion[] {
   return plannedFoods
-    .filter(({ food }) => getCountedMacros(food).length > 0)
+    .filter(({ food }) => hasBlocks(food))
     .map(({ food, blocks }) => ({
       food,
       quantity: getPreferredQuantity(food, convertBlocksToGrams(food, blocks)),
@@ -37,7 +37,7 @@ function scaleGroup(group: PlannedFood[], totalBlocks: number): PlannedFood[] {
  * Mixed foods keep their proportion of the meal; single-macro foods fill the remainder.
  */
 export function scalePlannedFoods(plannedFoods: PlannedFood[], mealBlocks: number): PlannedFood[] {
-  const countedFoods = plannedFoods.filter(({ food }) => getCountedMacros(food).length > 0);
+  const countedFoods = plannedFoods.filter(({ food }) => hasBlocks(food));
   const listCategory = (category: Food['category']) =>
     countedFoods.filter(({ food }) => food.category === category);
 

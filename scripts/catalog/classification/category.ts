@@ -1,13 +1,9 @@
-import { MACROS, type Category, type Macro } from '../../../src/domain/food';
+import { getLargestMacro, hasComparableBlocks, hasMacro } from '../../../src/domain/blocks';
+import type { Category } from '../../../src/domain/food';
 import type { UsdaFood } from '../usdaFoods';
 import { applyRules, type NormalizedFood, type Rule } from './rules';
 import { ALCOHOL, MEAT_SUBSTITUTES } from './sharedTerms';
 import { containsTerm } from './terms';
-
-/** The app shows no blocks for a macro below this many grams per 100 g. */
-const MIN_MACRO_GRAMS = 0.5;
-const PROTEIN_BLOCK_GRAMS = 7;
-const CARB_BLOCK_GRAMS = 9;
 
 /** Largest ratio between protein and carb blocks at which a food is mixed. */
 const MAX_MILK_BLOCK_RATIO = 2.2;
@@ -19,25 +15,13 @@ const MAX_GRAMS_PER_PROTEIN_GRAM = 3.5;
 /** Chia and flax are fats although much of their weight is fiber, which counts as carbohydrate. */
 const MIN_NUT_FAT_GRAMS = 25;
 
-function getMacroGrams(food: UsdaFood, macro: Macro): number {
-  return food[`${macro}Per100g`];
-}
-
-function getLargestMacro(food: UsdaFood): Macro {
-  return MACROS.reduce((largest, macro) =>
-    getMacroGrams(food, macro) > getMacroGrams(food, largest) ? macro : largest,
-  );
-}
-
 function isProteinSource(food: UsdaFood): boolean {
   const otherGrams = Math.max(food.fatPer100g, food.carbPer100g);
   return otherGrams <= food.proteinPer100g * MAX_GRAMS_PER_PROTEIN_GRAM;
 }
 
-function hasComparableBlocks(food: UsdaFood, maxRatio: number): boolean {
-  if (Math.min(food.proteinPer100g, food.carbPer100g) < MIN_MACRO_GRAMS) return false;
-  const ratio = food.proteinPer100g / PROTEIN_BLOCK_GRAMS / (food.carbPer100g / CARB_BLOCK_GRAMS);
-  return Math.max(ratio, 1 / ratio) <= maxRatio;
+function isMixed(food: UsdaFood, maxRatio: number): boolean {
+  return hasMacro(food, 'protein') && hasMacro(food, 'carb') && hasComparableBlocks(food, maxRatio);
 }
 
 const CATEGORY_RULES: Rule<Category>[] = [
@@ -51,20 +35,20 @@ const CATEGORY_RULES: Rule<Category>[] = [
     foodGroups: ['dairy', 'beverage', 'legume'],
     contains: 'milk, buttermilk, yogurt, kefir, soymilk, silk, shake',
     excludes: 'almond milk, coconut milk, cream, creamer, topping',
-    when: (food) => hasComparableBlocks(food, MAX_MILK_BLOCK_RATIO),
+    when: (food) => isMixed(food, MAX_MILK_BLOCK_RATIO),
     result: 'mixed',
   },
   {
     foodGroups: ['dish', 'soup'],
     excludes: 'broth, bouillon, stock, potatoes, refried beans',
-    when: (food) => hasComparableBlocks(food, MAX_DISH_BLOCK_RATIO),
+    when: (food) => isMixed(food, MAX_DISH_BLOCK_RATIO),
     result: 'mixed',
   },
   { startsWith: 'babyfood meat', excludes: 'vegetables', result: 'protein' },
   {
     foodGroups: ['baby'],
     contains: 'dinner, macaroni, ravioli, beef, ham, turkey',
-    when: (food) => hasComparableBlocks(food, MAX_DISH_BLOCK_RATIO),
+    when: (food) => isMixed(food, MAX_DISH_BLOCK_RATIO),
     result: 'mixed',
   },
   { contains: 'bacon bits', result: 'fat' },
@@ -90,7 +74,7 @@ const CATEGORY_RULES: Rule<Category>[] = [
   {
     usdaGroups: ['legumes'],
     contains: MEAT_SUBSTITUTES,
-    when: (food) => hasComparableBlocks(food, MAX_DISH_BLOCK_RATIO),
+    when: (food) => isMixed(food, MAX_DISH_BLOCK_RATIO),
     result: 'mixed',
   },
   { foodGroups: ['nut'], when: (food) => food.fatPer100g >= MIN_NUT_FAT_GRAMS, result: 'fat' },
@@ -107,9 +91,9 @@ export function getCategory(food: NormalizedFood): Category {
 
   // Water, salt and black coffee: `mixed` is the only category that no macro or zone filter selects.
   const largestMacro = getLargestMacro(food);
-  if (getMacroGrams(food, largestMacro) < MIN_MACRO_GRAMS) return 'mixed';
+  if (!hasMacro(food, largestMacro)) return 'mixed';
 
   const category = applyRules(CATEGORY_RULES, food) ?? largestMacro;
-  const hasBlocks = category === 'mixed' || getMacroGrams(food, category) >= MIN_MACRO_GRAMS;
+  const hasBlocks = category === 'mixed' || hasMacro(food, category);
   return hasBlocks ? category : largestMacro;
 }

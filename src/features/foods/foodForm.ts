@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { getCountedMacros, mapMacros, type MacroTotals } from '../../domain/blocks';
+import { hasBlocks, mapMacros, type MacroTotals } from '../../domain/blocks';
 import {
   createFormSchema,
   parseNameField,
@@ -80,8 +80,7 @@ export function createFoodSchema(draft: FoodDraft) {
       carbPer100g: macros.carb,
       fatPer100g: macros.fat,
     };
-    const hasBlocksAs = (candidate: Category) =>
-      getCountedMacros({ ...nutrition, category: candidate }).length > 0;
+    const hasBlocksAs = (candidate: Category) => hasBlocks({ ...nutrition, category: candidate });
     if (!hasBlocksAs(category) && hasBlocksAs('mixed')) {
       readField('category', {
         message: `This food has too little ${category} to make a block. Choose another category.`,

@@ -5,7 +5,7 @@ import { SectionTitle } from '../../../components/Header';
 import { ZONE_CLASS_BADGES } from '../../../components/labels';
 import { MacroTile } from '../../../components/MacroTile';
 import { Text } from '../../../components/Text';
-import { getGramsPerMacroBlock, getMacroPer100g } from '../../../domain/blocks';
+import { getGramsPerMacroBlock, getMacroPer100g, hasBlocks } from '../../../domain/blocks';
 import { MACROS, type Food } from '../../../domain/food';
 import { formatNumber } from '../../../domain/numbers';
 import { formatGrams } from '../../../domain/units';
@@ -23,7 +23,7 @@ function Reason({ label, reason }: { label: string; reason: string }) {
 }
 
 /** The macros, the reasons for the food's labels, and its source. */
-export function FoodFacts({ food, hasBlocks }: { food: Food; hasBlocks: boolean }) {
+export function FoodFacts({ food }: { food: Food }) {
   const navigation = useAppNavigation();
   return (
     <>
@@ -52,7 +52,7 @@ export function FoodFacts({ food, hasBlocks }: { food: Food; hasBlocks: boolean 
             reason={food.zoneReason ?? USER_CHOICE_REASON}
           />
         )}
-        {food.category === 'mixed' && hasBlocks && (
+        {food.category === 'mixed' && hasBlocks(food) && (
           <Reason label="Mixed" reason="its smallest block count goes toward each macro it has." />
         )}
         <TextButton

@@ -7,7 +7,7 @@ import { Stepper } from '../../../components/Stepper';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { COMPACT_FONT_SCALE, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { formatBlocks, getBlockNoun, getCountedMacros } from '../../../domain/blocks';
+import { formatBlocks, getBlockNoun, hasBlocks } from '../../../domain/blocks';
 import type { Food } from '../../../domain/food';
 import { getQuantityParts } from '../../../domain/units';
 import { createStyleHook, radii, spacing, textPresets, useColors } from '../../../theme';
@@ -17,7 +17,6 @@ export function PortionCard({ food, portion }: { food: Food; portion: PortionCon
   const styles = useStyles();
   const colors = useColors();
   const { blocks, draft, error } = portion;
-  const hasBlocks = getCountedMacros(food).length > 0;
   const { number, unitName } = getQuantityParts(portion.quantity, food.pieceLabel);
   const verb = getBlockNoun(blocks) === 'block' ? 'is' : 'are';
   const unitText = (
@@ -34,7 +33,7 @@ export function PortionCard({ food, portion }: { food: Food; portion: PortionCon
   return (
     <SummaryCard style={styles.card}>
       <Text preset="secondary" color="onSummarySecondary" align="center">
-        {hasBlocks ? `${formatBlocks(blocks, food.category)} ${verb}` : 'No blocks'}
+        {hasBlocks(food) ? `${formatBlocks(blocks, food.category)} ${verb}` : 'No blocks'}
       </Text>
       {draft === null ? (
         <Touchable
@@ -67,7 +66,7 @@ export function PortionCard({ food, portion }: { food: Food; portion: PortionCon
         </Row>
       )}
       {error && <Banner tone="danger" icon="alert-circle" message={error} />}
-      {hasBlocks && (
+      {hasBlocks(food) && (
         <Row justify="center">
           <Stepper label="blocks" variant="summary" value={blocks} onStep={portion.stepBlocks}>
             <Text

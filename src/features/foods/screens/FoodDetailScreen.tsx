@@ -9,7 +9,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { UnitSelector } from '../../../components/UnitSelector';
-import { getCountedMacros, getGramsPerBlock } from '../../../domain/blocks';
+import { hasBlocks, getGramsPerBlock } from '../../../domain/blocks';
 import { formatQualifier, type Food } from '../../../domain/food';
 import type { MealTarget, ScreenProps } from '../../../navigation/routes';
 import { FoodBadges } from '../components/FoodBadges';
@@ -24,7 +24,6 @@ const MAX_LARGE_TITLE_LENGTH = 24;
 
 function FoodContent({ food, target }: { food: Food; target: MealTarget | undefined }) {
   const portion = usePortion(food, target?.blocks ?? 1);
-  const hasBlocks = getCountedMacros(food).length > 0;
   const footer = target ? (
     <PickedFoodFooter food={food} portion={portion} meal={target.meal} />
   ) : (
@@ -48,11 +47,13 @@ function FoodContent({ food, target }: { food: Food; target: MealTarget | undefi
       <Row wrap gap="sm">
         {!food.isPaleo && <Badge label="Not Paleo" isLarge />}
         <FoodBadges food={food} isLarge />
-        {hasBlocks && <Badge label={CATEGORY_LABELS[food.category]} tone={food.category} isLarge />}
+        {hasBlocks(food) && (
+          <Badge label={CATEGORY_LABELS[food.category]} tone={food.category} isLarge />
+        )}
       </Row>
       <PortionCard food={food} portion={portion} />
       <UnitSelector food={food} unit={portion.quantity.unit} onChange={portion.setUnit} />
-      <FoodFacts food={food} hasBlocks={hasBlocks} />
+      <FoodFacts food={food} />
     </ScrollContent>
   );
 }

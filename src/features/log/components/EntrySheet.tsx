@@ -10,7 +10,7 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { UnitSelector } from '../../../components/UnitSelector';
-import { formatBlocks, getCountedMacros } from '../../../domain/blocks';
+import { formatBlocks, hasBlocks } from '../../../domain/blocks';
 import { createFormSchema } from '../../../domain/fieldSchemas';
 import { formatQualifier, type FoodSnapshot, type FoodUnit } from '../../../domain/food';
 import { measurePortion, type EntryFields } from '../../../domain/foodLog';
@@ -46,10 +46,9 @@ function createEntrySchema(food: FoodSnapshot, initialQuantity: Quantity) {
 
 function describeQuantity(food: FoodSnapshot, quantity: Quantity | undefined): string {
   if (!quantity) return 'Enter an amount to see its blocks.';
-  const blocks =
-    getCountedMacros(food).length > 0
-      ? formatBlocks(measurePortion(food, quantity).blocks, food.category)
-      : 'No blocks';
+  const blocks = hasBlocks(food)
+    ? formatBlocks(measurePortion(food, quantity).blocks, food.category)
+    : 'No blocks';
   return `${blocks} in ${formatPortion(food, quantity)}`;
 }
 
